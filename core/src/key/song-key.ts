@@ -1,0 +1,34 @@
+import { MAX_KEY_SHIFT } from '../contract'
+import { SEMITONES_PER_OCTAVE } from '../notes'
+
+/** The machine's key setting, and the octaves that the singer moves by voice. */
+export interface SongKey {
+  keyShift: number
+  octaveShift: number
+}
+
+export const ORIGINAL_KEY: SongKey = { keyShift: 0, octaveShift: 0 }
+
+/** Every key that a machine offers, lowest first. */
+export const KEY_SHIFTS: readonly number[] = Array.from(
+  { length: 2 * MAX_KEY_SHIFT + 1 },
+  (_, index) => index - MAX_KEY_SHIFT
+)
+
+export function countSemitones({ keyShift, octaveShift }: SongKey): number {
+  return keyShift + octaveShift * SEMITONES_PER_OCTAVE
+}
+
+export function isSameKey(first: SongKey | null, second: SongKey | null): boolean {
+  return first?.keyShift === second?.keyShift && first?.octaveShift === second?.octaveShift
+}
+
+export function clampKeyShift(keyShift: number): number {
+  return Math.max(-MAX_KEY_SHIFT, Math.min(MAX_KEY_SHIFT, keyShift))
+}
+
+/** Formats a key as "+2", "±0" or "−3", with a true minus sign. */
+export function formatKeyShift(keyShift: number): string {
+  if (keyShift === 0) return '±0'
+  return keyShift > 0 ? `+${keyShift}` : `−${-keyShift}`
+}

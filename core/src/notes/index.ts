@@ -1,0 +1,3 @@
+export * from './frequency'
+export * from './note-names'
+export * from './note-range'

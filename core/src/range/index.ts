@@ -1,0 +1,2 @@
+export * from './range-from-songs'
+export * from './validate-range'
