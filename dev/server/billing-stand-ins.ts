@@ -1,0 +1,5 @@
+import type { BillingServices } from '../../server/src/billing/services'
+
+export function createBillingStandIns(): BillingServices {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { AuthServices } from './services'
+
+export function createAuthServices(environment: NodeJS.ProcessEnv): AuthServices {
+  return { environment }
+}

@@ -1,0 +1,5 @@
+import type { BillingServices } from './services'
+
+export function createBillingServices(environment: NodeJS.ProcessEnv): BillingServices {
+  return { environment }
+}

@@ -1,0 +1,3 @@
+import type { RouteRegistrar } from '../http/api-server'
+
+export const registerSuggestionRoutes: RouteRegistrar = () => {}
