@@ -1,0 +1,57 @@
+import { POPULAR_LIST_SIZE, type CatalogResponse, type PopularResponse } from '@keyhako/core'
+import { and, count, desc, eq, getTableColumns, gt, lte, not, sql } from 'drizzle-orm'
+import type { Database, Transaction } from '../database/connection'
+import { catalogSongs, popularEntries } from './tables'
+
+export const CATALOG_PAGE_SIZE = 2_000
+
+const INITIAL_CURSOR = '1970-01-01T00:00:00.000000Z'
+
+const { source, ...publicColumns } = getTableColumns(catalogSongs)
+
+/** Formatted by PostgreSQL, because a `Date` would drop the cursor's microseconds. */
+const isoUpdatedAt = sql<string>`to_char(${catalogSongs.updatedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')`
+
+/** The songs changed after `cursor`, oldest change first. Deleted songs are included. */
+export async function readCatalogPage(
+  database: Database,
+  cursor = INITIAL_CURSOR
+): Promise<CatalogResponse> {
+  const rows = await database
+    .select({ ...publicColumns, updatedAt: isoUpdatedAt })
+    .from(catalogSongs)
+    .where(gt(catalogSongs.updatedAt, cursor))
+    .orderBy(catalogSongs.updatedAt)
+    .limit(CATALOG_PAGE_SIZE + 1)
+  const songs = rows.slice(0, CATALOG_PAGE_SIZE)
+  return {
+    songs,
+    updatedAt: songs.at(-1)?.updatedAt ?? cursor,
+    hasMore: rows.length > songs.length
+  }
+}
+
+/** The latest complete ranking whose month has begun in UTC. A deleted song leaves a gap. */
+export async function readPopularList(database: Database, now: Date): Promise<PopularResponse> {
+  const { periodStart, rank, songId } = popularEntries
+  const currentPeriod = database
+    .select({ periodStart })
+    .from(popularEntries)
+    .where(lte(periodStart, now.toISOString().slice(0, 10)))
+    .groupBy(periodStart)
+    .having(eq(count(), POPULAR_LIST_SIZE))
+    .orderBy(desc(periodStart))
+    .limit(1)
+  const entries = await database
+    .select({ rank, catalogSongId: songId, periodStart })
+    .from(popularEntries)
+    .innerJoin(catalogSongs, eq(catalogSongs.id, songId))
+    .where(and(eq(periodStart, currentPeriod), not(catalogSongs.deleted)))
+    .orderBy(rank)
+  return { periodStart: entries[0]?.periodStart ?? null, entries }
+}
+
+/** Takes the lock of the `lock_catalog` trigger early, for a transaction that reads, then writes. */
+export async function lockCatalog(transaction: Transaction): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('keyhako.catalog'))`)
+}
