@@ -1,3 +1,50 @@
+import { receiptRequestSchema, receiptResponseSchema, type ReceiptRequest } from '@keyhako/core'
+import type { FastifyBaseLogger } from 'fastify'
+import { BEARER_SECURITY, createAuthenticationHook } from '../auth/authenticate'
+import { describeError } from '../describe-error'
+import { ApiError } from '../http/api-error'
 import type { RouteRegistrar } from '../http/api-server'
+import type { ServerServices } from '../services'
+import { InvalidReceiptError } from './invalid-receipt-error'
+import { registerRecheckTimer } from './recheck-timer'
+import type { SubscriptionStatus } from './services'
+import { createStoreCallContext } from './store-call-context'
+import { redeemSubscription } from './subscriptions'
 
-export const registerBillingRoutes: RouteRegistrar = () => {}
+export const registerBillingRoutes: RouteRegistrar = (server, services) => {
+  registerRecheckTimer(server, services)
+
+  server.post(
+    '/billing/receipt',
+    {
+      onRequest: createAuthenticationHook(services),
+      schema: {
+        summary: "Verify a store's receipt and bind its subscription to the account",
+        security: BEARER_SECURITY,
+        body: receiptRequestSchema,
+        response: { 200: receiptResponseSchema }
+      }
+    },
+    async ({ userId, body, log }) => {
+      const status = await verifyReceipt(services, body, log)
+      const claimant = { userId, store: body.store }
+      return redeemSubscription(services.database, claimant, status, services.getNow())
+    }
+  )
+}
+
+async function verifyReceipt(
+  { storeClients, getNow }: ServerServices,
+  { store, receipt }: ReceiptRequest,
+  logger: FastifyBaseLogger
+): Promise<SubscriptionStatus> {
+  const client = storeClients[store]
+  if (!client) throw new ApiError('service_unavailable', `The store "${store}" is not configured`)
+  try {
+    return await client.verifyReceipt(receipt, createStoreCallContext(getNow()))
+  } catch (error) {
+    if (error instanceof InvalidReceiptError) throw error
+    logger.error({ store, error: describeError(error) }, 'Receipt verification failed')
+    throw new ApiError('service_unavailable', `The store "${store}" gave no usable response`)
+  }
+}

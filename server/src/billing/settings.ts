@@ -1,5 +1,6 @@
 import type { BillingServices } from './services'
 
 export function createBillingServices(environment: NodeJS.ProcessEnv): BillingServices {
-  return { environment }
+  void environment
+  return { storeClients: {} }
 }

@@ -1,0 +1,7 @@
+import { ApiError } from '../http/api-error'
+
+export class InvalidReceiptError extends ApiError {
+  constructor(message: string) {
+    super('invalid_receipt', message)
+  }
+}
