@@ -1,1 +1,3 @@
-export {}
+export * from './table/header'
+export * from './table/read-table'
+export * from './table/table'

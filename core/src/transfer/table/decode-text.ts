@@ -1,0 +1,35 @@
+import Encoding from 'encoding-japanese'
+
+const KANA = /[ぁ-ヶ]/
+const JAPANESE_WORD = /[ぁ-ヶ]|[一-鿿]{2}|[ｦ-ﾟ]{3}/
+const LATIN_WORD_WITH_KANJI = /[a-z][一-鿿｡-ﾟ?]|[一-鿿｡-ﾟ][a-z]/i
+const IMPLAUSIBLE_LATIN_1 = /[\x80-\x9f]|[\xa1-\xff]{4}/
+
+/** Decodes UTF-8, UTF-16, Shift_JIS, EUC-JP or Latin-1, and drops the byte order mark. */
+export function decodeText(bytes: Uint8Array): string {
+  return Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).replace(/^\uFEFF/, '')
+}
+
+/**
+ * Checks the output of `decodeText`, which never fails: it reads an unsupported encoding as the
+ * nearest supported one, so that "Céline" in Windows-1252 becomes "C駘ine".
+ */
+export function isGarbled(text: string, bytes: Uint8Array): boolean {
+  if (KANA.test(text)) return false
+
+  switch (Encoding.detect(bytes)) {
+    case 'ASCII':
+    case 'UTF8':
+      return false
+    case 'UTF16':
+    case 'UTF32':
+      return !/[\r\n]/.test(text)
+    case 'EUCJP':
+      // Without kana, these bytes are almost always Korean or Chinese.
+      return true
+    case 'SJIS':
+      return !JAPANESE_WORD.test(text) && LATIN_WORD_WITH_KANJI.test(text)
+    default:
+      return text.includes('\0') || IMPLAUSIBLE_LATIN_1.test(text)
+  }
+}
