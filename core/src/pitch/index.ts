@@ -1,1 +1,2 @@
-export {}
+export type { ListenerFailure } from './failure-detector'
+export * from './note-listener'
