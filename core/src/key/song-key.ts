@@ -1,4 +1,4 @@
-import { MAX_KEY_SHIFT } from '../contract'
+import { MAX_KEY_SHIFT, type ListEntry, type Performance } from '../contract'
 import { SEMITONES_PER_OCTAVE } from '../notes'
 
 /** The machine's key setting, and the octaves that the singer moves by voice. */
@@ -31,4 +31,18 @@ export function clampKeyShift(keyShift: number): number {
 export function formatKeyShift(keyShift: number): string {
   if (keyShift === 0) return '±0'
   return keyShift > 0 ? `+${keyShift}` : `−${-keyShift}`
+}
+
+export function getPerformanceKey({ keyShift, octaveShift }: Performance): SongKey | null {
+  return keyShift === null ? null : { keyShift, octaveShift }
+}
+
+type PlannedKeyFields = Pick<ListEntry, 'plannedKey' | 'plannedOctave'>
+
+export function getPlannedKey({ plannedKey, plannedOctave }: PlannedKeyFields): SongKey | null {
+  return plannedKey === null ? null : { keyShift: plannedKey, octaveShift: plannedOctave ?? 0 }
+}
+
+export function createPlannedKeyFields(key: SongKey | null): PlannedKeyFields {
+  return { plannedKey: key?.keyShift ?? null, plannedOctave: key?.octaveShift ?? null }
 }

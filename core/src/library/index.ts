@@ -1,1 +1,11 @@
-export {}
+export * from './custom-songs'
+export * from './displayed-key'
+export * from './library'
+export * from './performance-writes'
+export * from './range-writes'
+export * from './row-writes'
+export * from './session-day'
+export * from './song'
+export type { SongHistory } from './song-history'
+export * from './tables'
+export * from './tag-names'

@@ -1,1 +1,3 @@
-export {}
+export * from './list-writes'
+export * from './positions'
+export * from './setlist-writes'

@@ -1,0 +1,19 @@
+import type { RangeSource } from '../contract'
+import type { VocalRange } from '../notes'
+import { PROFILE_ROW_ID, type RowDraft } from './tables'
+
+export function planSaveRange(range: VocalRange, rangeSource: RangeSource): RowDraft[] {
+  return [
+    {
+      table: 'profile',
+      row: {
+        id: PROFILE_ROW_ID,
+        deleted: false,
+        rangeLow: range.low,
+        rangeHigh: range.high,
+        falsettoHigh: range.falsettoHigh ?? null,
+        rangeSource
+      }
+    }
+  ]
+}
