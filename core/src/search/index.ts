@@ -1,1 +1,4 @@
-export {}
+export { stripMachineSuffix } from './machine-suffix'
+export { createSongSearch, searchSongs } from './search-songs'
+export { createSongIndex, type SearchableSong, type SongIndex } from './song-index'
+export { createSongMatcher } from './song-matcher'

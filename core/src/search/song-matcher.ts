@@ -1,0 +1,83 @@
+import { getSongIdentity, normalizeName } from '../text'
+import { foldText } from './fold-text'
+import { stripMachineSuffix } from './machine-suffix'
+import type { SearchableSong } from './song-index'
+
+/** A credit ends at a bracket, so that "(Remix)" after it still tells two songs apart. */
+const GUEST_CREDIT_PATTERN = /(?!^)\b(?:feat[. ]|ft\.|featuring )[^()[\]]+/i
+
+/** Folds a title or an artist, without its "feat." credit. */
+function foldName(name: string): string {
+  const foldedName = foldText(name)
+  const mayHaveCredit = foldedName.includes('feat') || foldedName.includes('ft ')
+  return mayHaveCredit
+    ? foldText(name.normalize('NFKC').replace(GUEST_CREDIT_PATTERN, ''))
+    : foldedName
+}
+
+function getKeyWithArticle(name: string): string {
+  return foldName(name).replaceAll(' ', '')
+}
+
+function getKey(name: string): string {
+  const foldedName = foldName(name)
+  return (foldedName.startsWith('the ') ? foldedName.slice('the '.length) : foldedName).replaceAll(
+    ' ',
+    ''
+  )
+}
+
+function hasArtist(song: SearchableSong, artist: string): boolean {
+  return [song.artist, song.artistReading].some(
+    (name) =>
+      name &&
+      (getKey(name) === getKey(artist) || getKeyWithArticle(name) === getKeyWithArticle(artist))
+  )
+}
+
+function hasTitleWithArticle(song: SearchableSong, title: string): boolean {
+  return [song.title, song.titleReading].some(
+    (name) => name && getKeyWithArticle(name) === getKeyWithArticle(title)
+  )
+}
+
+/** The first of `songs` if all of them are the same song, otherwise null. */
+function getUniqueSong<Song extends SearchableSong>(songs: Song[]): Song | null {
+  return new Set(songs.map(getSongIdentity)).size === 1 ? (songs[0] ?? null) : null
+}
+
+/**
+ * Creates a lookup of the one song that a title and an artist name. It forgives no typo, and
+ * returns null where several songs fit equally. With a blank artist, the title must be unique.
+ */
+export function createSongMatcher<Song extends SearchableSong>(
+  songs: readonly Song[]
+): (title: string, artist: string) => Song | null {
+  const songsByTitleKey = new Map<string, Song[]>()
+  const addSong = (key: string, song: Song): void => {
+    const sameTitleSongs = songsByTitleKey.get(key)
+    if (sameTitleSongs) sameTitleSongs.push(song)
+    else if (key !== '') songsByTitleKey.set(key, [song])
+  }
+  for (const song of songs) {
+    addSong(getKey(stripMachineSuffix(song.title)), song)
+    if (song.titleReading) addSong(getKey(song.titleReading), song)
+  }
+
+  return (labelledTitle, artist) => {
+    const title = stripMachineSuffix(labelledTitle)
+    const sameTitleSongs = songsByTitleKey.get(getKey(title)) ?? []
+    if (artist.trim() === '') {
+      return getUniqueSong(sameTitleSongs.filter((song) => hasTitleWithArticle(song, title)))
+    }
+    const candidates = sameTitleSongs.filter((song) => hasArtist(song, artist))
+    const identity = getSongIdentity({ title, artist })
+    return (
+      candidates.find((song) => getSongIdentity(song) === identity) ??
+      getUniqueSong(
+        candidates.filter((song) => normalizeName(song.title) === normalizeName(title))
+      ) ??
+      getUniqueSong(candidates)
+    )
+  }
+}
