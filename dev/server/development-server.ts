@@ -8,6 +8,9 @@ export async function buildDevelopmentServer(
   options?: ServerOptions
 ): Promise<ApiServer> {
   const server = await buildServer(services, options)
+  server.get('/dev/outbox', { schema: { hide: true } }, () => ({
+    messages: services.outbox.getMessages()
+  }))
   server.addHook('onClose', () => closeDatabase(services.database))
   return server
 }

@@ -1,5 +1,25 @@
+import { z } from 'zod'
+import { parseSettings } from '../settings'
 import type { AuthServices } from './services'
+import { createSmtpMailer } from './smtp-mailer'
+
+/** Leaves time for the reply to arrive inside the app's request timeout. */
+const MAIL_TIMEOUT_MS = 10_000
+
+const authSettingsSchema = z.object({
+  AUTH_SECRET: z.string().min(32, 'must be at least 32 characters (openssl rand -hex 32)'),
+  SMTP_URL: z.string().regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
+  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address')
+})
 
 export function createAuthServices(environment: NodeJS.ProcessEnv): AuthServices {
-  return { environment }
+  const settings = parseSettings(authSettingsSchema, environment)
+  return {
+    authSecret: settings.AUTH_SECRET,
+    mailer: createSmtpMailer({
+      url: settings.SMTP_URL,
+      from: settings.MAIL_FROM,
+      timeoutMs: MAIL_TIMEOUT_MS
+    })
+  }
 }

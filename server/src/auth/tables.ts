@@ -1,4 +1,14 @@
-import { boolean, date, index, pgTable, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  smallint,
+  text,
+  timestamp,
+  uuid
+} from 'drizzle-orm/pg-core'
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -10,6 +20,7 @@ export const users = pgTable('users', {
   aiDay: date(),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow()
 })
+export type User = typeof users.$inferSelect
 
 export const sessions = pgTable(
   'sessions',
@@ -22,3 +33,17 @@ export const sessions = pgTable(
   },
   (table) => [index('sessions_user_id_index').on(table.userId)]
 )
+
+/** The latest code of each address. Both hashes are keyed with AUTH_SECRET. */
+export const signInCodes = pgTable('sign_in_codes', {
+  addressHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull()
+})
+
+/** One fixed window for each rate limit and subject (an address or a caller). */
+export const rateLimitWindows = pgTable('rate_limit_windows', {
+  keyHash: text().primaryKey(),
+  requestCount: integer().notNull(),
+  expiresAt: timestamp({ withTimezone: true }).notNull()
+})

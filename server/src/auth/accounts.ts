@@ -1,0 +1,47 @@
+import type { AccountFields } from '@keyhako/core'
+import { eq } from 'drizzle-orm'
+import type { Transaction } from '../database/connection'
+import type { ServerServices } from '../services'
+import { deleteCode } from './codes'
+import { resetAddressRateLimits } from './rate-limits'
+import { users, type User } from './tables'
+
+export async function findOrCreateUser(
+  transaction: Transaction,
+  address: string,
+  now: Date
+): Promise<User> {
+  // The update changes nothing. It makes the statement return the existing row.
+  const [user] = await transaction
+    .insert(users)
+    .values({ address, createdAt: now })
+    .onConflictDoUpdate({ target: users.address, set: { address } })
+    .returning()
+  return user!
+}
+
+export function getAccountFields(user: User, now: Date): AccountFields {
+  return {
+    id: user.id,
+    premium: user.premium && user.premiumUntil !== null && user.premiumUntil > now,
+    premiumUntil: user.premiumUntil?.toISOString() ?? null,
+    aiUsedToday: user.aiUsedToday,
+    aiDay: user.aiDay,
+    createdAt: user.createdAt.toISOString()
+  }
+}
+
+/** Deletes the user, the rows keyed by their address and, by cascade, every row that they own. */
+export async function deleteAccount(
+  { database, authSecret }: ServerServices,
+  userId: string
+): Promise<void> {
+  await database.transaction(async (transaction) => {
+    const [user] = await transaction.select().from(users).where(eq(users.id, userId))
+    if (!user) return
+    // Rows are locked in the same order as in signIn, so the two cannot deadlock.
+    await deleteCode(transaction, authSecret, user.address)
+    await resetAddressRateLimits(transaction, authSecret, user.address)
+    await transaction.delete(users).where(eq(users.id, userId))
+  })
+}

@@ -1,0 +1,23 @@
+import type { Changes, Profile } from '@keyhako/core'
+import type { SyncedTable } from './tables'
+
+export interface StoredRow {
+  tableName: SyncedTable
+  content: unknown
+}
+
+/** The casts hold because each row was validated for its table before it was stored. */
+export function groupRowsByTable(rows: StoredRow[]): Changes {
+  const changes: Changes = {
+    performances: [],
+    customSongs: [],
+    moodTags: [],
+    listEntries: [],
+    setlistItems: []
+  }
+  for (const { tableName, content } of rows) {
+    if (tableName === 'profile') changes.profile = content as Profile
+    else (changes[tableName] as unknown[]).push(content)
+  }
+  return changes
+}

@@ -1,0 +1,87 @@
+import type { PushRequest, PushResponse } from '@keyhako/core'
+import { and, eq, sql } from 'drizzle-orm'
+import { createUnauthorizedError } from '../auth/authenticate'
+import { users } from '../auth/tables'
+import type { Database, Transaction } from '../database/connection'
+import { groupRowsByTable, type StoredRow } from './group-rows'
+import { syncedRows } from './tables'
+import { getRowKey, validatePush, type ValidRow } from './validate-push'
+
+export async function pushChanges(
+  database: Database,
+  userId: string,
+  changes: PushRequest['changes']
+): Promise<PushResponse> {
+  const { rows, refused } = validatePush(changes)
+  const winningRows = await database.transaction(async (transaction) => {
+    await lockUser(transaction, userId)
+    const storableRows = rows.filter((row) => !isEmptyProfile(row))
+    const writtenKeys = await upsertNewerRows(transaction, userId, storableRows)
+    const losingRows = rows.filter((row) => !writtenKeys.has(getRowKey(row)))
+    return selectStoredRows(transaction, userId, losingRows)
+  })
+  return { newer: groupRowsByTable(winningRows), refused }
+}
+
+/** A profile without a range is never stored, so it can neither replace a range nor outrank one. */
+function isEmptyProfile({ tableName, content }: ValidRow): boolean {
+  return tableName === 'profile' && content.rangeLow === null
+}
+
+/**
+ * Serializes one user's pushes until commit. Without it, a transaction with an earlier `stored_at`
+ * could commit after a pull has moved its cursor past that time.
+ */
+async function lockUser(transaction: Transaction, userId: string): Promise<void> {
+  const [user] = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update')
+  if (!user) throw createUnauthorizedError()
+}
+
+/** Returns the keys of the rows written. `stored_at` rises even if the clock is set back. */
+async function upsertNewerRows(
+  transaction: Transaction,
+  userId: string,
+  rows: ValidRow[]
+): Promise<Set<string>> {
+  const result = await transaction.execute<Pick<ValidRow, 'tableName' | 'id'>>(sql`
+    with cursor_start as (
+      select greatest(statement_timestamp(), max(stored_at)) as stored_at
+      from synced_rows where user_id = ${userId}
+    )
+    insert into synced_rows (user_id, table_name, id, updated_at, stored_at, content)
+    select ${userId}, pushed."tableName", pushed.id, pushed."updatedAt",
+      cursor_start.stored_at + pushed.ordinality * interval '1 microsecond', pushed.content
+    from cursor_start, rows from (
+      json_to_recordset(${JSON.stringify(rows)})
+        as ("tableName" text, id uuid, "updatedAt" timestamptz, content json)
+    ) with ordinality as pushed
+    on conflict (user_id, table_name, id) do update
+      set updated_at = excluded.updated_at, stored_at = excluded.stored_at, content = excluded.content
+      where excluded.updated_at > synced_rows.updated_at
+    returning table_name as "tableName", id
+  `)
+  return new Set(result.rows.map(getRowKey))
+}
+
+async function selectStoredRows(
+  transaction: Transaction,
+  userId: string,
+  rows: ValidRow[]
+): Promise<StoredRow[]> {
+  if (rows.length === 0) return []
+  const tableNames = sql.param(rows.map((row) => row.tableName))
+  const ids = sql.param(rows.map((row) => row.id))
+  return transaction
+    .select({ tableName: syncedRows.tableName, content: syncedRows.content })
+    .from(syncedRows)
+    .where(
+      and(
+        eq(syncedRows.userId, userId),
+        sql`(table_name, id) in (select * from unnest(${tableNames}::text[], ${ids}::uuid[]))`
+      )
+    )
+}
