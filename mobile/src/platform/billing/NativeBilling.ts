@@ -6,6 +6,7 @@ export type NativePricingPhase = {
   isFree: boolean
   /** An ISO 8601 duration, such as "P1W". */
   period: string
+  /** 0 for the regular price, which recurs until cancellation. */
   periodCount: number
 }
 
