@@ -1,1 +1,6 @@
-export {}
+export * from './ai-usage'
+export * from './candidates'
+export * from './known-songs'
+export * from './model-reply'
+export * from './prompt'
+export * from './suggestion-catalog'
