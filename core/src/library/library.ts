@@ -3,7 +3,7 @@ import type { VocalRange } from '../notes'
 import { PerformanceIndex } from './performance-index'
 import { RowTable, compareByCreation, compareByPosition } from './row-table'
 import type { SongHistory } from './song-history'
-import type { RowOf, TableName, TableRow } from './tables'
+import type { RowOf, TableName, LibraryRow } from './tables'
 
 /** Past this many rows in one batch, rebuilding the index is cheaper than updating it. */
 const MAX_INCREMENTAL_ROW_COUNT = 1000
@@ -29,11 +29,11 @@ export class Library {
   private vocalRange: VocalRange | null = null
 
   /** Replaces rows unconditionally. Only the store calls this, after it has written them. */
-  applyRows(tableRows: readonly TableRow[]): void {
-    if (tableRows.length > MAX_INCREMENTAL_ROW_COUNT) this.performanceIndex = null
-    for (const tableRow of tableRows) {
-      this.updateIndexes(tableRow)
-      this.setRow(tableRow.table, tableRow.row)
+  applyRows(libraryRows: readonly LibraryRow[]): void {
+    if (libraryRows.length > MAX_INCREMENTAL_ROW_COUNT) this.performanceIndex = null
+    for (const libraryRow of libraryRows) {
+      this.updateIndexes(libraryRow)
+      this.setRow(libraryRow.table, libraryRow.row)
     }
   }
 
@@ -119,7 +119,7 @@ export class Library {
   }
 
   /** Runs before the row is replaced, so that it can read the previous version. */
-  private updateIndexes({ table, row }: TableRow): void {
+  private updateIndexes({ table, row }: LibraryRow): void {
     if (table === 'performances') {
       const previousRow = this.getRow(table, row.id)
       if (previousRow && !previousRow.deleted) this.performanceIndex?.removePerformance(previousRow)

@@ -1,5 +1,5 @@
 import type { Library } from './library'
-import type { RowDraft, RowOf, TableName, TableRow } from './tables'
+import type { RowDraft, RowOf, TableName, LibraryRow } from './tables'
 
 export interface WriteContext {
   library: Library
@@ -12,9 +12,9 @@ export interface WriteContext {
 export type WritePlan = (context: WriteContext) => RowDraft[]
 
 export interface RowChange {
-  written: TableRow
+  written: LibraryRow
   /** Undefined if the row is new. */
-  previous: TableRow | undefined
+  previous: LibraryRow | undefined
 }
 
 export function draftDeletion<Table extends Exclude<TableName, 'profile'>>(
@@ -30,15 +30,15 @@ export function stampDraft({ library, now }: WriteContext, { table, row }: RowDr
   const earliestTime = previousRow ? Date.parse(previousRow.updatedAt) + 1 : 0
   const updatedAt = new Date(Math.max(now.getTime(), earliestTime)).toISOString()
   return {
-    written: removeDeletedText({ table, row: { ...row, updatedAt } } as TableRow),
-    previous: previousRow && ({ table, row: previousRow } as TableRow)
+    written: removeDeletedText({ table, row: { ...row, updatedAt } } as LibraryRow),
+    previous: previousRow && ({ table, row: previousRow } as LibraryRow)
   }
 }
 
 /** Blanks the text of a tombstone. A live row is returned unchanged. */
-export function removeDeletedText(tableRow: TableRow): TableRow {
-  const { table, row } = tableRow
-  if (!row.deleted) return tableRow
+export function removeDeletedText(libraryRow: LibraryRow): LibraryRow {
+  const { table, row } = libraryRow
+  if (!row.deleted) return libraryRow
   switch (table) {
     case 'performances':
       return { table, row: { ...row, memo: null, machine: null } }
@@ -49,7 +49,7 @@ export function removeDeletedText(tableRow: TableRow): TableRow {
     case 'listEntries':
       return { table, row: { ...row, note: null } }
     default:
-      return tableRow
+      return libraryRow
   }
 }
 

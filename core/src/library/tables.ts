@@ -26,7 +26,7 @@ export type RowOf<Table extends TableName> = z.infer<(typeof ROW_SCHEMAS)[Table]
 /** Referenced tables come before the tables that reference them. */
 export const TABLE_NAMES = Object.keys(ROW_SCHEMAS) as TableName[]
 
-export type TableRow = { [Table in TableName]: { table: Table; row: RowOf<Table> } }[TableName]
+export type LibraryRow = { [Table in TableName]: { table: Table; row: RowOf<Table> } }[TableName]
 
 /** A row to write. Saving gives it its `updatedAt`. */
 export type RowDraft = {

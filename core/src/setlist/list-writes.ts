@@ -1,6 +1,7 @@
 import type { ListEntry, SongRef } from '../contract'
 import { createPlannedKeyFields, type SongKey } from '../key'
 import { formatTimestamp, type RowDraft, type WriteContext } from '../library'
+import { getNextPosition } from './positions'
 
 export type ListEntryEdit = Partial<
   Pick<ListEntry, 'plannedKey' | 'plannedOctave' | 'note' | 'practice'>
