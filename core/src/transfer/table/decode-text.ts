@@ -3,7 +3,10 @@ import Encoding from 'encoding-japanese'
 const KANA = /[ぁ-ヶ]/
 const JAPANESE_WORD = /[ぁ-ヶ]|[一-鿿]{2}|[ｦ-ﾟ]{3}/
 const LATIN_WORD_WITH_KANJI = /[a-z][一-鿿｡-ﾟ?]|[一-鿿｡-ﾟ][a-z]/i
-const IMPLAUSIBLE_LATIN_1 = /[\x80-\x9f]|[\xa1-\xff]{4}/
+const IMPLAUSIBLE_LATIN_1 = /[\0\x80-\x9f]|[\xa1-\xff]{4}/
+// One invalid byte or control character makes the decoder reject UTF-8 for the whole file.
+const UTF_8_AS_SHIFT_JIS = /[縺繧繝].?[縺繧繝]|[a-z]ﾃ[｡-ｿ](?![｡-ﾟ])|^\?ｿ/
+const UTF_8_AS_LATIN_1 = /[\xc2\xc3][\xa0-\xbf]|[\xe2-\xef][\xa0-\xbf]{2}/
 
 /** Decodes UTF-8, UTF-16, Shift_JIS, EUC-JP or Latin-1, and drops the byte order mark. */
 export function decodeText(bytes: Uint8Array): string {
@@ -15,8 +18,6 @@ export function decodeText(bytes: Uint8Array): string {
  * nearest supported one, so that "Céline" in Windows-1252 becomes "C駘ine".
  */
 export function isGarbled(text: string, bytes: Uint8Array): boolean {
-  if (KANA.test(text)) return false
-
   switch (Encoding.detect(bytes)) {
     case 'ASCII':
     case 'UTF8':
@@ -26,10 +27,11 @@ export function isGarbled(text: string, bytes: Uint8Array): boolean {
       return !/[\r\n]/.test(text)
     case 'EUCJP':
       // Without kana, these bytes are almost always Korean or Chinese.
-      return true
+      return !KANA.test(text)
     case 'SJIS':
+      if (UTF_8_AS_SHIFT_JIS.test(text)) return true
       return !JAPANESE_WORD.test(text) && LATIN_WORD_WITH_KANJI.test(text)
     default:
-      return text.includes('\0') || IMPLAUSIBLE_LATIN_1.test(text)
+      return UTF_8_AS_LATIN_1.test(text) || IMPLAUSIBLE_LATIN_1.test(text)
   }
 }

@@ -1,35 +1,30 @@
-import Papa from 'papaparse'
-
 /** In order of preference on a tie. */
 const DELIMITERS = ['\t', ',', ';', '|']
+const QUOTED_CELL = /(^|[\n\t,;|]) *"[^"]*(?:""[^"]*)*"/g
 const SAMPLE_LENGTH = 32_000
-const SAMPLE_ROW_COUNT = 100
+const SAMPLE_LINE_COUNT = 100
+const MAX_WIDTH_BONUS = 3
 
 /**
- * Picks the delimiter that splits the most rows, most evenly. Papa Parse's own guess compares
+ * Picks the delimiter that splits the most lines, most evenly. Papa Parse's own guess compares
  * neighbouring rows, which title rows and decimal commas mislead.
  */
 export function detectDelimiter(text: string): string {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH)
+  const lines = sample.replace(QUOTED_CELL, '$1').split('\n', SAMPLE_LINE_COUNT)
   let best = { delimiter: ',', score: 0 }
   for (const delimiter of DELIMITERS) {
-    const score = scoreDelimiter(sample, delimiter)
+    const score = scoreDelimiter(lines, delimiter)
     if (score > best.score) best = { delimiter, score }
   }
   return best.delimiter
 }
 
-function scoreDelimiter(sample: string, delimiter: string): number {
-  if (!sample.includes(delimiter)) return 0
-
-  const { data } = Papa.parse<string[]>(sample, {
-    delimiter,
-    newline: '\n',
-    preview: SAMPLE_ROW_COUNT
+function scoreDelimiter(lines: readonly string[], delimiter: string): number {
+  const widths = lines.map((line) => line.split(delimiter).length).filter((width) => width > 1)
+  const scores = [...new Set(widths)].map((width) => {
+    const sameWidthCount = widths.filter((other) => other === width).length
+    return widths.length + sameWidthCount + Math.min(width / 2, MAX_WIDTH_BONUS)
   })
-  const widths = data.map((cells) => cells.length).filter((width) => width > 1)
-  const scores = [...new Set(widths)].map(
-    (width) => widths.length + widths.filter((other) => other === width).length + width / 2
-  )
   return Math.max(0, ...scores)
 }

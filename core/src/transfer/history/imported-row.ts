@@ -1,0 +1,67 @@
+import type { CellProblemCode } from '../cells/cell'
+import type { TableFailure, TableProblem } from '../table/table'
+
+/** The fields that a column can map to. In this order they are also the CSV export's header. */
+export const IMPORT_FIELDS = [
+  'title',
+  'artist',
+  'key',
+  'octave',
+  'score',
+  'rating',
+  'date',
+  'time',
+  'machine',
+  'tags',
+  'memo'
+] as const
+export type ImportField = (typeof IMPORT_FIELDS)[number]
+
+/** One performance or listed song as a CSV file holds it. Null means unknown. */
+export interface HistoryCsvRow {
+  title: string
+  /** Empty when unknown. */
+  artist: string
+  keyShift: number | null
+  octaveShift: number
+  score: number | null
+  rating: number | null
+  memo: string | null
+  tags: string[]
+  machine: string | null
+  /** An ISO instant in UTC. */
+  sungAt: string | null
+}
+
+export interface ImportedRow extends HistoryCsvRow {
+  line: number
+  /** False when the file gives no time of day; a `sungAt` is then local noon. */
+  hasTime: boolean
+}
+
+export type ImportProblemCode =
+  | TableFailure
+  | TableProblem['code']
+  | CellProblemCode
+  | 'noRows'
+  | 'missingTitleColumn'
+  | 'missingTitle'
+  | 'extraCells'
+
+export interface ImportProblem {
+  line: number
+  code: ImportProblemCode
+  /** Null, like `column`, when the problem concerns the whole line or file. */
+  field: ImportField | null
+  /** The 0-based column index. */
+  column: number | null
+  value: string
+}
+
+export function createLineProblem(
+  line: number,
+  code: ImportProblemCode,
+  value = ''
+): ImportProblem {
+  return { line, code, field: null, column: null, value }
+}

@@ -1,0 +1,97 @@
+import type { DateOrder } from '../cells/calendar-date'
+import { findHeaderRow, type ColumnMapping, type HeaderRow } from '../table/header'
+import type { Table, TableRow } from '../table/table'
+import { HISTORY_COLUMN_ALIASES } from './column-aliases'
+import { detectDateFormat, type DateColumnFormat } from './date-column'
+import { IMPORT_FIELDS, type ImportField } from './imported-row'
+import { inferMapping } from './infer-mapping'
+
+export interface ImportColumn {
+  index: number
+  /** Null when the column has no header. */
+  name: string | null
+  /** The first few distinct values. */
+  samples: string[]
+}
+
+/** The singer's corrections to a detected layout. */
+export interface ImportOverrides {
+  /** Replaces the whole detected mapping. */
+  mapping?: ColumnMapping<ImportField>
+  dateOrder?: DateOrder
+  /** True takes the first row as the header when no known header is found. */
+  hasHeader?: boolean
+}
+
+export interface ImportLayout extends DateColumnFormat {
+  /** Null when the table has none, in which case `mapping` is inferred from the values. */
+  header: TableRow | null
+  dataRows: TableRow[]
+  columns: ImportColumn[]
+  mapping: ColumnMapping<ImportField>
+  /** In our own export, a memo of "-" or a song called "Total" is what the singer typed. */
+  isOwnExport: boolean
+}
+
+const SAMPLED_ROW_COUNT = 50
+const SHOWN_SAMPLE_COUNT = 3
+const MAX_CAPTION_ROW_COUNT = 2
+
+/** Makes every decision that concerns a whole column, before any row is read. */
+export function detectImportLayout(table: Table, overrides: ImportOverrides = {}): ImportLayout {
+  const knownHeader = overrides.hasHeader === false ? null : findHistoryHeader(table.rows)
+  const headerIndex = knownHeader?.rowIndex ?? (overrides.hasHeader ? 0 : -1)
+  const header = table.rows[headerIndex] ?? null
+  const dataRows = table.rows.slice(headerIndex + 1)
+
+  const columnCount =
+    header?.cells.length ?? dataRows.reduce((count, row) => Math.max(count, row.cells.length), 0)
+  const sampledRows = dataRows.slice(0, SAMPLED_ROW_COUNT)
+  const samplesByColumn = Array.from({ length: columnCount }, (_, index) =>
+    getFilledCells(sampledRows, index)
+  )
+  const columns = samplesByColumn.map((samples, index) => ({
+    index,
+    name: header?.cells[index] || null,
+    samples: [...new Set(samples)].slice(0, SHOWN_SAMPLE_COUNT)
+  }))
+
+  const mapping =
+    overrides.mapping ??
+    omitDurationColumn(knownHeader?.mapping ?? inferMapping(samplesByColumn), samplesByColumn)
+  const dateFormat = overrides.dateOrder
+    ? { dateOrders: [overrides.dateOrder], ambiguousDate: null }
+    : detectDateFormat(getFilledCells(dataRows, mapping.date))
+  const isOwnExport = IMPORT_FIELDS.every((field, column) => header?.cells[column] === field)
+  return { header, dataRows, columns, mapping, isOwnExport, ...dateFormat }
+}
+
+export function getFilledCells(rows: readonly TableRow[], column: number | undefined): string[] {
+  if (column === undefined) return []
+  return rows.map((row) => row.cells[column] ?? '').filter(Boolean)
+}
+
+function findHistoryHeader(rows: readonly TableRow[]): HeaderRow<ImportField> | null {
+  const header = findHeaderRow(rows, HISTORY_COLUMN_ALIASES, [])
+  if (!header || Object.keys(header.mapping).length > 1) return header
+
+  // One known name could be a song called "Name", so it counts only at the top of the table.
+  const titleHeader = findHeaderRow(
+    rows.slice(0, MAX_CAPTION_ROW_COUNT + 1),
+    HISTORY_COLUMN_ALIASES,
+    ['title']
+  )
+  const rowsAbove = rows.slice(0, titleHeader?.rowIndex ?? 0)
+  return rowsAbove.every((row) => row.cells.filter(Boolean).length === 1) ? titleHeader : null
+}
+
+/** A "Time" column whose values all look like "3:45" holds song lengths, not times of day. */
+function omitDurationColumn(
+  mapping: ColumnMapping<ImportField>,
+  samplesByColumn: readonly string[][]
+): ColumnMapping<ImportField> {
+  const { time, ...otherFields } = mapping
+  const samples = time === undefined ? [] : (samplesByColumn[time] ?? [])
+  const isDuration = samples.length > 0 && samples.every((cell) => /^[1-9]:\d\d$/.test(cell))
+  return isDuration ? otherFields : mapping
+}

@@ -1,0 +1,69 @@
+import { readTable } from '../table/read-table'
+import type { Table } from '../table/table'
+import { createLineProblem, type ImportProblem, type ImportedRow } from './imported-row'
+import { detectImportLayout, type ImportLayout, type ImportOverrides } from './layout'
+import { createImportRowReader, type ImportRowResult } from './row-reader'
+
+export interface ReadHistoryOptions extends ImportOverrides {
+  /** The IANA time zone of dates that state no offset. */
+  timeZone: string
+}
+
+export interface HistoryCsvResult {
+  /** The rows that have no problem. */
+  rows: ImportedRow[]
+  /** In line order. A refused file has one problem, whose code is the cause. */
+  problems: ImportProblem[]
+  /** Lines that hold no song: captions above the header, repeated headers and totals. */
+  skippedLines: number[]
+  layout: ImportLayout
+}
+
+export function readHistoryCsv(bytes: Uint8Array, options: ReadHistoryOptions): HistoryCsvResult {
+  return readHistoryTable(readTable(bytes), options)
+}
+
+/** Reads a parsed table, so that a corrected mapping or date order needs no second parse. */
+export function readHistoryTable(table: Table, options: ReadHistoryOptions): HistoryCsvResult {
+  const layout = detectImportLayout(table, options)
+  const readRow = createImportRowReader(layout, options.timeZone)
+  return collectImportResults(table, layout, layout.dataRows.map(readRow))
+}
+
+/** Combines `rowResults`, one for each of `layout.dataRows`, with the table's own problems. */
+export function collectImportResults(
+  table: Table,
+  layout: ImportLayout,
+  rowResults: readonly ImportRowResult[]
+): HistoryCsvResult {
+  const fileProblem = findFileProblem(table, layout)
+  if (fileProblem) return { rows: [], problems: [fileProblem], skippedLines: [], layout }
+
+  const problems = [
+    ...table.problems.map(({ line, code, value }) => createLineProblem(line, code, value)),
+    ...rowResults.flatMap((result) => result.problems)
+  ]
+  const skippedRows = [
+    ...table.rows.filter((row) => row.line < (layout.header?.line ?? 0)),
+    ...layout.dataRows.filter((_, index) => isSkipped(rowResults[index]))
+  ]
+  return {
+    rows: rowResults.map((result) => result.row).filter((row) => row !== null),
+    problems: problems.sort((first, second) => first.line - second.line),
+    skippedLines: skippedRows.map((row) => row.line),
+    layout
+  }
+}
+
+function findFileProblem(table: Table, layout: ImportLayout): ImportProblem | null {
+  const line = layout.header?.line ?? 1
+  if (table.failure) return createLineProblem(line, table.failure)
+  if (layout.dataRows.length === 0) {
+    return table.problems.length === 0 ? createLineProblem(line, 'noRows') : null
+  }
+  return layout.mapping.title === undefined ? createLineProblem(line, 'missingTitleColumn') : null
+}
+
+function isSkipped(result: ImportRowResult | undefined): boolean {
+  return result?.row === null && result.problems.length === 0
+}
