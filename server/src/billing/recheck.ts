@@ -55,7 +55,7 @@ async function recheckSubscription(
   row: SubscriptionRow
 ): Promise<void> {
   try {
-    const status = await fetchStatus(services, row)
+    const status = await fetchStatus(services, logger, row)
     await saveSubscriptionStatus(services.database, row, status, services.getNow())
   } catch (error) {
     logger.warn({ store: row.store, error: describeError(error) }, 'Subscription check failed')
@@ -64,10 +64,11 @@ async function recheckSubscription(
 
 async function fetchStatus(
   { storeClients, getNow }: ServerServices,
+  logger: FastifyBaseLogger,
   { store, subscriptionId, activeUntil }: SubscriptionRow
 ): Promise<SubscriptionStatus> {
   try {
-    const context = createStoreCallContext(getNow())
+    const context = createStoreCallContext(getNow(), logger)
     return await storeClients[store]!.fetchSubscription(subscriptionId, context)
   } catch (error) {
     if (!(error instanceof InvalidReceiptError)) throw error

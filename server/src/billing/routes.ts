@@ -41,7 +41,7 @@ async function verifyReceipt(
   const client = storeClients[store]
   if (!client) throw new ApiError('service_unavailable', `The store "${store}" is not configured`)
   try {
-    return await client.verifyReceipt(receipt, createStoreCallContext(getNow()))
+    return await client.verifyReceipt(receipt, createStoreCallContext(getNow(), logger))
   } catch (error) {
     if (error instanceof InvalidReceiptError) throw error
     logger.error({ store, error: describeError(error) }, 'Receipt verification failed')

@@ -1,4 +1,6 @@
 import type { StoreName } from '@keyhako/core'
+import type { FastifyBaseLogger } from 'fastify'
+import type { Operator } from '../pages/operator'
 
 /** A store's current record of one subscription. */
 export interface SubscriptionStatus {
@@ -15,6 +17,7 @@ export interface SubscriptionStatus {
 export interface StoreCallContext {
   now: Date
   signal: AbortSignal
+  logger: FastifyBaseLogger
 }
 
 /**
@@ -29,4 +32,6 @@ export interface StoreClient {
 export interface BillingServices {
   /** A store without settings has no client. */
   storeClients: Partial<Record<StoreName, StoreClient>>
+  /** Named on the pages that the stores require. */
+  operator: Operator
 }
