@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm'
 import type { Transaction } from '../database/connection'
 import type { ServerServices } from '../services'
 import { deleteCode } from './codes'
-import { resetAddressRateLimits } from './rate-limits'
+import { resetRateLimits } from './rate-limits'
 import { users, type User } from './tables'
 
 export async function findOrCreateUser(
@@ -31,7 +31,7 @@ export function getAccountFields(user: User, now: Date): AccountFields {
   }
 }
 
-/** Deletes the user, the rows keyed by their address and, by cascade, every row that they own. */
+/** Deletes the user, their code and rate limit windows and, by cascade, every row that they own. */
 export async function deleteAccount(
   { database, authSecret }: ServerServices,
   userId: string
@@ -41,7 +41,8 @@ export async function deleteAccount(
     if (!user) return
     // Rows are locked in the same order as in signIn, so the two cannot deadlock.
     await deleteCode(transaction, authSecret, user.address)
-    await resetAddressRateLimits(transaction, authSecret, user.address)
+    await resetRateLimits(transaction, authSecret, user.address)
+    await resetRateLimits(transaction, authSecret, userId)
     await transaction.delete(users).where(eq(users.id, userId))
   })
 }

@@ -8,12 +8,14 @@ import { computeKeyedHash } from './keyed-hash'
 import { rateLimitWindows } from './tables'
 
 /** The caller limits leave room for a party that shares one Wi-Fi address. */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codesPerAddress: { maxRequests: 5, windowMinutes: 15 },
   codesPerCaller: { maxRequests: 100, windowMinutes: 15 },
   attemptsPerAddress: { maxRequests: 5, windowMinutes: 15 },
   dailyAttemptsPerAddress: { maxRequests: 20, windowMinutes: 24 * 60 },
-  attemptsPerCaller: { maxRequests: 200, windowMinutes: 15 }
+  attemptsPerCaller: { maxRequests: 200, windowMinutes: 15 },
+  receiptsPerUser: { maxRequests: 30, windowMinutes: 15 },
+  suggestionsPerUser: { maxRequests: 60, windowMinutes: 60 }
 }
 type RateLimitName = keyof typeof RATE_LIMITS
 
@@ -61,16 +63,14 @@ export async function refundRateLimit(
     .where(eq(rateLimitWindows.keyHash, computeKeyedHash(authSecret, name, subject)))
 }
 
-export async function resetAddressRateLimits(
+/** Deletes the windows of `subject` for every rate limit. */
+export async function resetRateLimits(
   transaction: Transaction,
   authSecret: string,
-  address: string
+  subject: string
 ): Promise<void> {
-  const names: RateLimitName[] = [
-    'codesPerAddress',
-    'attemptsPerAddress',
-    'dailyAttemptsPerAddress'
-  ]
-  const keyHashes = names.map((name) => computeKeyedHash(authSecret, name, address))
+  const keyHashes = Object.keys(RATE_LIMITS).map((name) =>
+    computeKeyedHash(authSecret, name, subject)
+  )
   await transaction.delete(rateLimitWindows).where(inArray(rateLimitWindows.keyHash, keyHashes))
 }

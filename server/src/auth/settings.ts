@@ -8,8 +8,12 @@ const MAIL_TIMEOUT_MS = 10_000
 
 const authSettingsSchema = z.object({
   AUTH_SECRET: z.string().min(32, 'must be at least 32 characters (openssl rand -hex 32)'),
-  SMTP_URL: z.string().regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
-  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address')
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'must be an smtp:// or smtps:// URL, with any password percent-encoded'
+  }),
+  MAIL_FROM: z.string().regex(/@/, 'must contain an e-mail address')
 })
 
 export function createAuthServices(environment: NodeJS.ProcessEnv): AuthServices {

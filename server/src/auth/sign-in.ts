@@ -4,7 +4,7 @@ import type { ServerServices } from '../services'
 import { readProfile } from '../sync/profile'
 import { findOrCreateUser, getAccountFields } from './accounts'
 import { consumeCode } from './codes'
-import { consumeRateLimit, resetAddressRateLimits } from './rate-limits'
+import { consumeRateLimit, resetRateLimits } from './rate-limits'
 import { createSession } from './sessions'
 
 /** Exchanges a code for a session. The first sign-in of an address creates its account. */
@@ -26,7 +26,7 @@ export async function signIn(
     const isValid = await consumeCode(transaction, authSecret, { address, code: request.code, now })
     if (!isValid) throw new ApiError('invalid_code', 'The code is wrong, expired or already used')
 
-    await resetAddressRateLimits(transaction, authSecret, address)
+    await resetRateLimits(transaction, authSecret, address)
     const user = await findOrCreateUser(transaction, address, now)
     const token = await createSession(transaction, user.id, now)
     const profile = await readProfile(transaction, user.id)

@@ -41,7 +41,7 @@ export const signInCodes = pgTable('sign_in_codes', {
   expiresAt: timestamp({ withTimezone: true }).notNull()
 })
 
-/** One fixed window for each rate limit and subject (an address or a caller). */
+/** One fixed window for each rate limit and subject (an address, a caller or a user id). */
 export const rateLimitWindows = pgTable('rate_limit_windows', {
   keyHash: text().primaryKey(),
   requestCount: integer().notNull(),

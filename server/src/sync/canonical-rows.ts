@@ -1,86 +1,71 @@
 import {
-  customSongSchema,
-  listEntrySchema,
-  moodTagSchema,
-  performanceSchema,
+  ROW_SCHEMAS,
   profileSchema,
+  removeDeletedText,
   rowIdSchema,
-  setlistItemSchema,
   timestampSchema,
-  type SongRef
+  type Profile,
+  type SongRef,
+  type TableName,
+  type LibraryRow
 } from '@keyhako/core'
-import type { SyncedTable } from './tables'
 
-export interface RowContent {
-  /** The profile has no id. */
-  id?: string
+export interface CanonicalRow {
+  tableName: TableName
+  id: string
   updatedAt: string
-  [field: string]: unknown
+  content: Profile | LibraryRow['row']
 }
 
+/** A user has one profile, so its row has a fixed id. */
+const PROFILE_UUID = '00000000-0000-0000-0000-000000000000'
 const CANONICAL_TIMESTAMP_SUFFIX = /:\d\d\.\d{3}Z$/
 
 /**
- * Each function validates a pushed row, or throws a `ZodError`, and returns its canonical form:
- * lower-case UUIDs, `toISOString()` timestamps, and no text in a tombstone.
+ * Validates a pushed row, or throws a `ZodError`. The result has lower-case UUIDs, `toISOString()`
+ * timestamps and, in a tombstone, no text.
  */
-export const ROW_PARSERS: Record<SyncedTable, (input: unknown) => RowContent> = {
-  performances(input) {
-    const row = normalizeRowFields(performanceSchema.parse(input))
-    return {
-      ...row,
-      ...(row.deleted && { memo: null, machine: null }),
-      songRef: normalizeSongRef(row.songRef),
-      tagIds: row.tagIds.map((id) => id.toLowerCase()),
-      sungAt: normalizeTimestamp(row.sungAt)
-    }
-  },
-  customSongs(input) {
-    const row = normalizeRowFields(customSongSchema.parse(input))
-    return {
-      ...row,
-      ...(row.deleted && { title: '', artist: '' }),
-      mergedInto: row.mergedInto && normalizeSongRef(row.mergedInto),
-      createdAt: normalizeTimestamp(row.createdAt)
-    }
-  },
-  moodTags(input) {
-    const row = normalizeRowFields(moodTagSchema.parse(input))
-    return {
-      ...row,
-      ...(row.deleted && { name: '' }),
-      mergedInto: row.mergedInto?.toLowerCase() ?? null,
-      createdAt: normalizeTimestamp(row.createdAt)
-    }
-  },
-  listEntries(input) {
-    const row = normalizeRowFields(listEntrySchema.parse(input))
-    return {
-      ...row,
-      ...(row.deleted && { note: null }),
-      songRef: normalizeSongRef(row.songRef),
-      createdAt: normalizeTimestamp(row.createdAt)
-    }
-  },
-  setlistItems(input) {
-    const row = normalizeRowFields(setlistItemSchema.parse(input))
-    return {
-      ...row,
-      songRef: normalizeSongRef(row.songRef),
-      listEntryId: row.listEntryId?.toLowerCase() ?? null
-    }
-  },
-  profile(input) {
+export function parseCanonicalRow(tableName: TableName, input: unknown): CanonicalRow {
+  if (tableName === 'profile') {
     const profile = profileSchema.parse(input)
-    return { ...profile, updatedAt: normalizeTimestamp(profile.updatedAt) }
+    const updatedAt = normalizeTimestamp(profile.updatedAt)
+    return { tableName, id: PROFILE_UUID, updatedAt, content: { ...profile, updatedAt } }
+  }
+
+  const libraryRow = { table: tableName, row: ROW_SCHEMAS[tableName].parse(input) } as LibraryRow
+  normalizeInPlace(libraryRow)
+  const { row } = removeDeletedText(libraryRow)
+  return { tableName, id: row.id, updatedAt: row.updatedAt, content: row }
+}
+
+export function getRowKey({ tableName, id }: Pick<CanonicalRow, 'tableName' | 'id'>): string {
+  return `${tableName}/${id}`
+}
+
+function normalizeInPlace({ table, row }: LibraryRow): void {
+  row.id = row.id.toLowerCase()
+  row.updatedAt = normalizeTimestamp(row.updatedAt)
+  if ('createdAt' in row) row.createdAt = normalizeTimestamp(row.createdAt)
+  if ('songRef' in row) row.songRef = normalizeSongRef(row.songRef)
+
+  switch (table) {
+    case 'performances':
+      row.sungAt = normalizeTimestamp(row.sungAt)
+      row.tagIds = row.tagIds.map((id) => id.toLowerCase())
+      break
+    case 'customSongs':
+      row.mergedInto &&= normalizeSongRef(row.mergedInto)
+      break
+    case 'moodTags':
+      row.mergedInto &&= row.mergedInto.toLowerCase()
+      break
+    case 'setlistItems':
+      row.listEntryId &&= row.listEntryId.toLowerCase()
+      break
   }
 }
 
-function normalizeRowFields<Row extends { id: string; updatedAt: string }>(row: Row): Row {
-  return { ...row, id: row.id.toLowerCase(), updatedAt: normalizeTimestamp(row.updatedAt) }
-}
-
-/** A catalogue id is not a UUID, and keeps its case. */
+/** Only a custom song's UUID is case-insensitive. */
 function normalizeSongRef({ kind, id }: SongRef): SongRef {
   return { kind, id: kind === 'custom' && rowIdSchema.validate(id) ? id.toLowerCase() : id }
 }

@@ -1,8 +1,7 @@
-import type { Changes, Profile } from '@keyhako/core'
-import type { SyncedTable } from './tables'
+import type { Changes, Profile, TableName } from '@keyhako/core'
 
 export interface StoredRow {
-  tableName: SyncedTable
+  tableName: TableName
   content: unknown
 }
 

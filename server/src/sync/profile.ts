@@ -3,9 +3,6 @@ import { and, eq } from 'drizzle-orm'
 import type { Transaction } from '../database/connection'
 import { syncedRows } from './tables'
 
-/** A user has one profile, so its row has a fixed id. */
-export const PROFILE_ROW_ID = '00000000-0000-0000-0000-000000000000'
-
 const EMPTY_PROFILE: Profile = {
   rangeLow: null,
   rangeHigh: null,

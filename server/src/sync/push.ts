@@ -3,9 +3,10 @@ import { and, eq, sql } from 'drizzle-orm'
 import { createUnauthorizedError } from '../auth/authenticate'
 import { users } from '../auth/tables'
 import type { Database, Transaction } from '../database/connection'
+import { getRowKey, type CanonicalRow } from './canonical-rows'
 import { groupRowsByTable, type StoredRow } from './group-rows'
 import { syncedRows } from './tables'
-import { getRowKey, validatePush, type ValidRow } from './validate-push'
+import { validatePush } from './validate-push'
 
 export async function pushChanges(
   database: Database,
@@ -24,8 +25,8 @@ export async function pushChanges(
 }
 
 /** A profile without a range is never stored, so it can neither replace a range nor outrank one. */
-function isEmptyProfile({ tableName, content }: ValidRow): boolean {
-  return tableName === 'profile' && content.rangeLow === null
+function isEmptyProfile({ content }: CanonicalRow): boolean {
+  return 'rangeLow' in content && content.rangeLow === null
 }
 
 /**
@@ -45,9 +46,9 @@ async function lockUser(transaction: Transaction, userId: string): Promise<void>
 async function upsertNewerRows(
   transaction: Transaction,
   userId: string,
-  rows: ValidRow[]
+  rows: CanonicalRow[]
 ): Promise<Set<string>> {
-  const result = await transaction.execute<Pick<ValidRow, 'tableName' | 'id'>>(sql`
+  const result = await transaction.execute<Pick<CanonicalRow, 'tableName' | 'id'>>(sql`
     with cursor_start as (
       select greatest(statement_timestamp(), max(stored_at)) as stored_at
       from synced_rows where user_id = ${userId}
@@ -70,7 +71,7 @@ async function upsertNewerRows(
 async function selectStoredRows(
   transaction: Transaction,
   userId: string,
-  rows: ValidRow[]
+  rows: CanonicalRow[]
 ): Promise<StoredRow[]> {
   if (rows.length === 0) return []
   const tableNames = sql.param(rows.map((row) => row.tableName))

@@ -6,11 +6,19 @@ import {
   pushResponseSchema
 } from '@keyhako/core'
 import { BEARER_SECURITY, createAuthenticationHook } from '../auth/authenticate'
-import type { RouteRegistrar } from '../http/api-server'
+import type { ApiServer, RouteRegistrar } from '../http/api-server'
 import { createChangeReader } from './pull'
 import { pushChanges } from './push'
+import { registerPushBodyParser } from './push-body-parser'
 
 export const registerSyncRoutes: RouteRegistrar = (server, services) => {
+  server.register(async (scope: ApiServer) => {
+    registerPushBodyParser(scope)
+    registerPullAndPushRoutes(scope, services)
+  })
+}
+
+const registerPullAndPushRoutes: RouteRegistrar = (server, services) => {
   const readChanges = createChangeReader(services)
   const routeOptions = {
     onRequest: createAuthenticationHook(services),

@@ -1,8 +1,6 @@
-import type { Changes } from '@keyhako/core'
+import type { TableName } from '@keyhako/core'
 import { json, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { users } from '../auth/tables'
-
-export type SyncedTable = keyof Changes
 
 /**
  * Every personal row of every table in `Changes`. The server validates and orders these rows but
@@ -14,7 +12,7 @@ export const syncedRows = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    tableName: text().$type<SyncedTable>().notNull(),
+    tableName: text().$type<TableName>().notNull(),
     id: uuid().notNull(),
     /** The client's time of the edit. It decides conflicts. */
     updatedAt: timestamp({ withTimezone: true, mode: 'string' }).notNull(),

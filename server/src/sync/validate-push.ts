@@ -1,22 +1,19 @@
-import { MAX_PUSH_ROWS, type PushRequest, type RefusalCode, type RefusedRow } from '@keyhako/core'
+import {
+  MAX_PUSH_ROWS,
+  type PushRequest,
+  type RefusalCode,
+  type RefusedRow,
+  type TableName
+} from '@keyhako/core'
 import { z } from 'zod'
 import { ApiError } from '../http/api-error'
-import { ROW_PARSERS, type RowContent } from './canonical-rows'
-import { PROFILE_ROW_ID } from './profile'
-import type { SyncedTable } from './tables'
-
-export interface ValidRow {
-  tableName: SyncedTable
-  id: string
-  updatedAt: string
-  content: RowContent
-}
+import { getRowKey, parseCanonicalRow, type CanonicalRow } from './canonical-rows'
 
 const identifiedRowSchema = z.object({ id: z.string().max(100) })
 
 /** Splits a push into its valid rows, one for each table and id, and its refused rows. */
 export function validatePush(changes: PushRequest['changes']): {
-  rows: ValidRow[]
+  rows: CanonicalRow[]
   refused: RefusedRow[]
 } {
   const { profile, ...rowTables } = changes
@@ -29,12 +26,12 @@ export function validatePush(changes: PushRequest['changes']): {
   }
 
   const tables = { ...rowTables, profile: profile == null ? [] : [profile] }
-  const rowsByKey = new Map<string, ValidRow>()
+  const rowsByKey = new Map<string, CanonicalRow>()
   const refused: RefusedRow[] = []
-  for (const [tableName, inputs] of Object.entries(tables) as [SyncedTable, unknown[]][]) {
+  for (const [tableName, inputs] of Object.entries(tables) as [TableName, unknown[]][]) {
     for (const [index, input] of inputs.entries()) {
       try {
-        const row = parseRow(tableName, input)
+        const row = parseCanonicalRow(tableName, input)
         const key = getRowKey(row)
         const duplicate = rowsByKey.get(key)
         if (!duplicate || row.updatedAt > duplicate.updatedAt) rowsByKey.set(key, row)
@@ -46,15 +43,6 @@ export function validatePush(changes: PushRequest['changes']): {
     }
   }
   return { rows: [...rowsByKey.values()], refused }
-}
-
-export function getRowKey({ tableName, id }: Pick<ValidRow, 'tableName' | 'id'>): string {
-  return `${tableName}/${id}`
-}
-
-function parseRow(tableName: SyncedTable, input: unknown): ValidRow {
-  const content = ROW_PARSERS[tableName](input)
-  return { tableName, id: content.id ?? PROFILE_ROW_ID, updatedAt: content.updatedAt, content }
 }
 
 function describeIssue(issue: z.core.$ZodIssue): Pick<RefusedRow, 'code' | 'message'> {

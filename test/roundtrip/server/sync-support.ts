@@ -24,8 +24,8 @@ export function createPerformance(fields = {}) {
   })
 }
 
-export function createPerformances(rowCount) {
-  return Array.from({ length: rowCount }, () => createPerformance())
+export function createPerformances(rowCount, fields = {}) {
+  return Array.from({ length: rowCount }, () => createPerformance(fields))
 }
 
 export function createProfile(fields = {}) {
