@@ -127,6 +127,10 @@ describe('rows', () => {
     })
   })
 
+  it('skips a row of units', () => {
+    expect(readText('title,score\n,%\nA,90').skippedLines).toEqual([2])
+  })
+
   it.each(['Total,Some Band', 'unknown,'])('keeps the song in %j', (line) => {
     expect(readText(`title,artist\n${line}`).rows).toHaveLength(1)
   })

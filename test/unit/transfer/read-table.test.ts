@@ -81,6 +81,8 @@ describe('readTable', () => {
     ['json', '[{"title":"A"}]'],
     ['html', '<!DOCTYPE html><table>'],
     ['unknownEncoding', 'Think Twice,C\xe9line Dion'],
+    ['unknownEncoding', 'Because of You,98\xb0'],
+    ['unknownEncoding', 'Halo,Beyonc\xc3\xa9\x1b\n'],
     ['unknownEncoding', 'Hyperballad,Bj\xf6rk'],
     ['unknownEncoding', 'Don\x92t Hurt Yourself,Beyonc\xe9\n'],
     ['unknownEncoding', 'title\n\xbb\xe7\xb6\xfb\n'],

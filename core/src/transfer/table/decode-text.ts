@@ -2,9 +2,9 @@ import Encoding from 'encoding-japanese'
 
 const KANA = /[ぁ-ヶ]/
 const JAPANESE_WORD = /[ぁ-ヶ]|[一-鿿]{2}|[ｦ-ﾟ]{3}/
-const LATIN_WORD_WITH_KANJI = /[a-z][一-鿿｡-ﾟ?]|[一-鿿｡-ﾟ][a-z]/i
+const LATIN_1_AS_SHIFT_JIS = /[a-z][一-鿿?]|[一-鿿?][a-z]|[｡-ﾟ]/i
 const IMPLAUSIBLE_LATIN_1 = /[\0\x80-\x9f]|[\xa1-\xff]{4}/
-// One invalid byte or control character makes the decoder reject UTF-8 for the whole file.
+// One invalid byte or escape character makes the decoder reject UTF-8 for the whole file.
 const UTF_8_AS_SHIFT_JIS = /[縺繧繝].?[縺繧繝]|[a-z]ﾃ[｡-ｿ](?![｡-ﾟ])|^\?ｿ/
 const UTF_8_AS_LATIN_1 = /[\xc2\xc3][\xa0-\xbf]|[\xe2-\xef][\xa0-\xbf]{2}/
 
@@ -30,7 +30,7 @@ export function isGarbled(text: string, bytes: Uint8Array): boolean {
       return !KANA.test(text)
     case 'SJIS':
       if (UTF_8_AS_SHIFT_JIS.test(text)) return true
-      return !JAPANESE_WORD.test(text) && LATIN_WORD_WITH_KANJI.test(text)
+      return !JAPANESE_WORD.test(text) && LATIN_1_AS_SHIFT_JIS.test(text)
     default:
       return UTF_8_AS_LATIN_1.test(text) || IMPLAUSIBLE_LATIN_1.test(text)
   }
