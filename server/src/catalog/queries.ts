@@ -1,6 +1,6 @@
 import { POPULAR_LIST_SIZE, type CatalogResponse, type PopularResponse } from '@keyhako/core'
 import { and, count, desc, eq, getTableColumns, gt, lte, not, sql } from 'drizzle-orm'
-import type { Database, Transaction } from '../database/connection'
+import type { Database } from '../database/connection'
 import { catalogSongs, popularEntries } from './tables'
 
 export const CATALOG_PAGE_SIZE = 2_000
@@ -49,9 +49,4 @@ export async function readPopularList(database: Database, now: Date): Promise<Po
     .where(and(eq(periodStart, currentPeriod), not(catalogSongs.deleted)))
     .orderBy(rank)
   return { periodStart: entries[0]?.periodStart ?? null, entries }
-}
-
-/** Takes the lock of the `lock_catalog` trigger early, for a transaction that reads, then writes. */
-export async function lockCatalog(transaction: Transaction): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('keyhako.catalog'))`)
 }
