@@ -2,20 +2,25 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { createDatabaseIfMissing, dropDatabase } from '../../../dev/server/postgres'
 import { startServerProcess } from '../../../dev/server/server-process'
 import { createTemporaryDatabaseUrl } from '../../../dev/server/temporary-server'
+import { closeDatabase, openDatabase } from '../../../server/src/database/connection'
 import { startSmtpInbox } from '../../shared/smtp-inbox'
 import { createEmail, getBearerHeaders } from './auth-support'
-import { createPerformance, createPerformances, createSyncClient } from './sync-support'
+import { LATER, createPerformance, createPerformances, createSyncClient } from './sync-support'
 
-let inbox, databaseUrl, servers
+const POLL_OPTIONS = { timeout: 10_000 }
+
+let inbox, databaseUrl, database, servers
 beforeAll(async () => {
   inbox = await startSmtpInbox()
   databaseUrl = await createTemporaryDatabaseUrl()
   await createDatabaseIfMissing(databaseUrl)
+  database = await openDatabase(databaseUrl)
   const settings = { DATABASE_URL: databaseUrl, SMTP_URL: inbox.url }
   servers = await Promise.all([startServerProcess(settings), startServerProcess(settings)])
 })
 afterAll(async () => {
   await Promise.all([...servers, inbox].map((server) => server.stopServer()))
+  await closeDatabase(database)
   await dropDatabase(databaseUrl)
 })
 
@@ -43,6 +48,13 @@ async function signIn() {
   return { ...credentials, token, clients }
 }
 
+async function countBlockedQueries() {
+  const { rowCount } = await database.$client.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
+  )
+  return rowCount
+}
+
 describe('two release processes on one database', () => {
   test('a code submitted to both at once works once', async () => {
     const credentials = await receiveCredentials()
@@ -52,12 +64,38 @@ describe('two release processes on one database', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401])
   })
 
+  test('a slow push is not skipped when a later push and a pull overlap it', async () => {
+    const { clients } = await signIn()
+    const row = createPerformance()
+    const editedRow = { ...row, updatedAt: LATER }
+    await clients[0].pushChanges({ performances: [row] })
+
+    // Locking the stored row pauses the next push after it has chosen its stored_at.
+    const lockHolder = await database.$client.connect()
+    await lockHolder.query('begin')
+    await lockHolder.query('select from synced_rows where id = $1 for update', [row.id])
+    const slowPush = clients[0].pushChanges({ performances: [editedRow] })
+    await expect.poll(countBlockedQueries, POLL_OPTIONS).toBe(1)
+
+    let isLaterPushDone = false
+    const laterPush = clients[1].pushChanges({ performances: [createPerformance()] }).then(() => {
+      isLaterPushDone = true
+    })
+    await expect
+      .poll(async () => isLaterPushDone || (await countBlockedQueries()) === 2, POLL_OPTIONS)
+      .toBe(true)
+    const { lastPulledAt } = await clients[1].pullPage()
+    lockHolder.release(true)
+    await Promise.all([slowPush, laterPush])
+
+    expect((await clients[1].pullPage(lastPulledAt)).changes.performances).toContainEqual(editedRow)
+  })
+
   test('pulls concurrent with pushes deliver every row exactly once', async () => {
     const { clients } = await signIn()
     const pushedIds = []
     const pulledIds = []
 
-    // Unequal batches make a transaction that starts earlier likely to commit later.
     async function runWriter(batchSize, writerIndex) {
       for (let pushIndex = 0; pushIndex < 15; pushIndex++) {
         const performances = createPerformances(batchSize)
@@ -110,7 +148,7 @@ describe('the release server', () => {
     await clients[0].requestPush(`{"changes": ${memo}`)
     await postJson(servers[0], '/auth/request-code', { email: `rejected-${email}` })
 
-    await expect.poll(servers[0].getOutput, { timeout: 10_000 }).toContain('Code delivery failed')
+    await expect.poll(servers[0].getOutput, POLL_OPTIONS).toContain('Code delivery failed')
     const output = servers.map((server) => server.getOutput()).join()
     expect(output).not.toMatch(new RegExp(`${email}|\\b${code}\\b|${token}|${memo}`))
   })
