@@ -1,0 +1,87 @@
+import {
+  emailAddressSchema,
+  phoneNumberSchema,
+  signInCodeSchema,
+  type Language,
+  type SignInAddress
+} from '@keyhako/core'
+import { eq } from 'drizzle-orm'
+import type { FastifyBaseLogger } from 'fastify'
+import { deleteAccount } from '../auth/accounts'
+import { requestCode } from '../auth/request-code'
+import { signIn } from '../auth/sign-in'
+import { users } from '../auth/tables'
+import { describeError } from '../describe-error'
+import { ApiError } from '../http/api-error'
+import type { ServerServices } from '../services'
+
+type DeletionError =
+  | { reason: 'invalidEmail' | 'invalidEmailOrPhone' | 'invalidCode' | 'unavailable' }
+  | { reason: 'rateLimited'; retryAfterSeconds: number }
+
+export interface DeletionState {
+  step: 'address' | 'code' | 'deleted' | 'notFound'
+  address: string
+  error?: DeletionError
+}
+
+interface Submission {
+  address: string
+  /** Absent in the first step. */
+  code?: string
+  language: Language
+  callerNetwork: string
+  logger: FastifyBaseLogger
+}
+
+/** Sends a code, or checks it and deletes the account. A failure returns to the submitted step. */
+export async function submitDeletionStep(
+  services: ServerServices,
+  submission: Submission
+): Promise<DeletionState> {
+  const { address, code, language, callerNetwork, logger } = submission
+  const step = code === undefined ? 'address' : 'code'
+  const signInAddress = parseAddress(services, address)
+  if (!signInAddress) {
+    const reason = services.sms ? 'invalidEmailOrPhone' : 'invalidEmail'
+    return { step: 'address', address, error: { reason } }
+  }
+
+  try {
+    if (step === 'code') return await confirmDeletion(services, signInAddress, submission)
+    await requestCode(services, { ...signInAddress, language }, callerNetwork, logger)
+    return { step: 'code', address }
+  } catch (error) {
+    if (error instanceof ApiError) return { step, address, error: toDeletionError(error) }
+    logger.error({ error: describeError(error) }, 'Account deletion failed')
+    return { step, address, error: { reason: 'unavailable' } }
+  }
+}
+
+async function confirmDeletion(
+  services: ServerServices,
+  signInAddress: SignInAddress,
+  submission: Submission
+): Promise<DeletionState> {
+  const address = signInAddress.email ?? signInAddress.phone
+  const code = signInCodeSchema.safeParse(submission.code).data
+  if (!code) return { step: 'code', address, error: { reason: 'invalidCode' } }
+
+  // Counted first, because signIn creates a missing account. Only a valid code reveals the result.
+  const accountCount = await services.database.$count(users, eq(users.address, address))
+  const { profile } = await signIn(services, { ...signInAddress, code }, submission.callerNetwork)
+  await deleteAccount(services, profile.id)
+  return { step: accountCount > 0 ? 'deleted' : 'notFound', address }
+}
+
+function parseAddress({ sms }: ServerServices, text: string): SignInAddress | null {
+  const email = emailAddressSchema.safeParse(text).data
+  if (email) return { email }
+  const phone = phoneNumberSchema.safeParse(text).data
+  return phone && sms ? { phone } : null
+}
+
+function toDeletionError({ code, retryAfterSeconds }: ApiError): DeletionError {
+  if (retryAfterSeconds !== undefined) return { reason: 'rateLimited', retryAfterSeconds }
+  return { reason: code === 'invalid_code' ? 'invalidCode' : 'unavailable' }
+}
