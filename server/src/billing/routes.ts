@@ -1,6 +1,7 @@
 import { receiptRequestSchema, receiptResponseSchema, type ReceiptRequest } from '@keyhako/core'
 import type { FastifyBaseLogger } from 'fastify'
 import { BEARER_SECURITY, createAuthenticationHook } from '../auth/authenticate'
+import { consumeRateLimit } from '../auth/rate-limits'
 import { describeError } from '../describe-error'
 import { ApiError } from '../http/api-error'
 import type { RouteRegistrar } from '../http/api-server'
@@ -26,6 +27,7 @@ export const registerBillingRoutes: RouteRegistrar = (server, services) => {
       }
     },
     async ({ userId, body, log }) => {
+      await consumeRateLimit(services, 'receiptsPerUser', userId)
       const status = await verifyReceipt(services, body, log)
       const claimant = { userId, store: body.store }
       return redeemSubscription(services.database, claimant, status, services.getNow())
