@@ -1,3 +1,4 @@
+import { describeError } from '../describe-error'
 import { InvalidReceiptError } from './invalid-receipt-error'
 
 interface StoreRequest extends RequestInit {
@@ -16,7 +17,10 @@ export async function sendStoreRequest({
   unknownPurchaseStatuses = [],
   ...options
 }: StoreRequest): Promise<string> {
-  const response = await fetch(url, { ...options, redirect: 'error' })
+  const response = await fetch(url, { ...options, redirect: 'error' }).catch((error: Error) => {
+    // For a network error the message is only "fetch failed", and `cause` has the reason.
+    throw new Error(`${operation} failed: ${describeError(error.cause ?? error).message}`)
+  })
   const body = await response.text()
   if (unknownPurchaseStatuses.includes(response.status)) {
     throw new InvalidReceiptError('The store has no record of this purchase')

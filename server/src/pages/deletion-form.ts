@@ -20,8 +20,10 @@ interface Field {
 /** Plain forms that post back to the page, so deletion needs no script, cookie or session. */
 export function renderDeletionForm(state: DeletionState, options: FormOptions): Html {
   const texts = PAGE_TEXTS[options.language].deletion
-  return html`<div class="card notice"><p>${texts.subscriptionNotice}</p></div>
-    <div class="card">${renderStep(state, texts, options)}</div>`
+  const notice = html`<div class="card notice"><p>${texts.subscriptionNotice}</p></div>`
+  const step = html`<div class="card">${renderStep(state, texts, options)}</div>`
+  // After a submit the outcome comes first, so that a small screen shows it without scrolling.
+  return state.step === 'address' ? html`${notice}${step}` : html`${step}${notice}`
 }
 
 function renderStep(state: DeletionState, texts: DeletionTexts, options: FormOptions): Html {
