@@ -2,6 +2,10 @@ const KATAKANA_TO_HIRAGANA_OFFSET = 0x60
 const VOICED_MARK = '\u3099'
 const SEMI_VOICED_MARK = '\u309a'
 
+// Most names and readings match one of these, and need no work for each character.
+const FOLDED_JAPANESE_PATTERN = /^[ぁ-ゖー一-鿿]+$/
+const PLAIN_WORDS_PATTERN = /^[A-Za-z\d]+(?: [A-Za-z\d]+){0,20}$/
+
 /** Accents, apostrophes and invisible characters: removed without splitting the word. */
 const IGNORED_PATTERN = /[\u0300-\u036f]|[\ufe00-\ufe0f]|['`‘’ʼ\u00ad\u200b-\u200f]/g
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}]+/gu
@@ -60,10 +64,13 @@ function foldCharacter(character: string): string {
  * Hangul letters. Text with no letter or digit keeps its symbols, so that "!!!" can be found.
  */
 export function foldText(text: string): string {
+  if (FOLDED_JAPANESE_PATTERN.test(text)) return text
+  if (PLAIN_WORDS_PATTERN.test(text)) return text.toLowerCase()
+
   let foldedText = ''
   let previous = ' '
   let needsCleanup = false
-  // This loop visits every character of the catalogue, and a string iterator is slower.
+  // Without a JIT, an index loop is faster than a string iterator.
   for (let offset = 0; offset < text.length; offset++) {
     const codePoint = text.codePointAt(offset) as number
     if (codePoint > 0xffff) offset++
@@ -85,4 +92,8 @@ export function foldText(text: string): string {
       .replace(/.[\u3099\u309a]/g, (voicedKana) => voicedKana.normalize('NFC'))
   }
   return foldedText.trim() || text.normalize('NFKC').replace(/\s|\ufe0f/g, '')
+}
+
+export function removeLeadingArticle(foldedText: string): string {
+  return foldedText.startsWith('the ') ? foldedText.slice('the '.length) : foldedText
 }

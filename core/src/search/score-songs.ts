@@ -1,16 +1,10 @@
-import {
-  findBestRows,
-  findNextRow,
-  getRowQuality,
-  MatchQuality,
-  type NameColumn
-} from './name-column'
+import { findBestRows, getRowQuality } from './find-rows'
+import type { Term } from './query-terms'
 import type { SongIndex } from './song-index'
+import { MatchQuality } from './spelling'
 
-export interface ScoredRow {
-  songRow: number
-  score: number
-}
+/** Song rows by score, where a greater score is better. A row can have several scores. */
+export type RowsByScore = Map<number, number[]>
 
 const TITLE_SCORES: Record<MatchQuality, number> = {
   [MatchQuality.whole]: 8,
@@ -28,65 +22,57 @@ const ARTIST_SCORES: Record<MatchQuality, number> = {
   [MatchQuality.none]: 0
 }
 
+function addRows(rowsByScore: RowsByScore, score: number, songRows: number[]): void {
+  const sameScoreRows = rowsByScore.get(score)
+  if (sameScoreRows) sameScoreRows.push(...songRows)
+  else rowsByScore.set(score, songRows)
+}
+
 /** Scores at least the best `limit` songs whose title or artist contains the whole phrase. */
-export function scorePhraseMatches(index: SongIndex, phrase: RegExp, limit: number): ScoredRow[] {
-  const titleMatches = findBestRows(index.titles, phrase, limit).map(({ row, quality }) => ({
-    songRow: row,
-    score: TITLE_SCORES[quality]
-  }))
-  const betterMatches = titleMatches.filter(
-    ({ score }) => score > ARTIST_SCORES[MatchQuality.whole]
-  )
-  if (betterMatches.length >= limit) return betterMatches
-
-  const artistMatches = findBestRows(index.artists, phrase, limit).flatMap(({ row, quality }) =>
-    (index.songRowsByArtistRow[row] ?? [])
-      .slice(0, limit)
-      .map((songRow) => ({ songRow, score: ARTIST_SCORES[quality] }))
-  )
-  return [...titleMatches, ...artistMatches]
+export function scorePhraseMatches(index: SongIndex, phrase: Term, limit: number): RowsByScore {
+  const rowsByScore: RowsByScore = new Map()
+  findBestRows(index.titles, phrase, limit).forEach((quality, songRow) => {
+    addRows(rowsByScore, TITLE_SCORES[quality], [songRow])
+  })
+  findBestRows(index.artists, phrase, limit).forEach((quality, artistRow) => {
+    const songRows = index.songRowsByArtistRow[artistRow] ?? []
+    addRows(rowsByScore, ARTIST_SCORES[quality], songRows.slice(0, limit))
+  })
+  return rowsByScore
 }
 
-function findAllRows(column: NameColumn, regex: RegExp): number[] {
-  const rows: number[] = []
-  for (
-    let row = findNextRow(column, regex, 0);
-    row !== -1;
-    row = findNextRow(column, regex, row + 1)
-  ) {
-    rows.push(row)
-  }
-  return rows
+/** Finds every song whose title or artist matches `term`, with the better of the two qualities. */
+function findAllSongRows(index: SongIndex, term: Term): Map<number, number> {
+  const qualityBySongRow = findBestRows(index.titles, term, Infinity)
+  findBestRows(index.artists, term, Infinity).forEach((quality, artistRow) => {
+    for (const songRow of index.songRowsByArtistRow[artistRow] ?? []) {
+      if (quality > (qualityBySongRow.get(songRow) ?? MatchQuality.none))
+        qualityBySongRow.set(songRow, quality)
+    }
+  })
+  return qualityBySongRow
 }
 
-/** The sum of each word's best quality in the title or artist, or 0 if a word is in neither. */
-function scoreWords(index: SongIndex, songRow: number, words: RegExp[]): number {
+function getSongQuality(index: SongIndex, songRow: number, term: Term): number {
   const artistRow = index.artistRowBySongRow[songRow] as number
-  let score = 0
-  for (const word of words) {
-    const quality = Math.max(
-      getRowQuality(index.titles, songRow, word),
-      getRowQuality(index.artists, artistRow, word)
-    )
-    if (quality === MatchQuality.none) return 0
-    score += quality
-  }
-  return score
+  return Math.max(
+    getRowQuality(index.titles, songRow, term),
+    getRowQuality(index.artists, artistRow, term)
+  )
 }
 
-/** Scores the songs that `candidateRegex` finds and that contain every word, in any order. */
-export function scoreWordMatches(
-  index: SongIndex,
-  candidateRegex: RegExp,
-  words: RegExp[]
-): ScoredRow[] {
-  const candidateRows = [
-    ...findAllRows(index.titles, candidateRegex),
-    ...findAllRows(index.artists, candidateRegex).flatMap(
-      (row) => index.songRowsByArtistRow[row] ?? []
-    )
-  ]
-  return candidateRows
-    .map((songRow) => ({ songRow, score: scoreWords(index, songRow, words) }))
-    .filter(({ score }) => score > 0)
+/** Scores the songs that have the words in their title or artist, by the sum of the qualities. */
+export function scoreWordMatches(index: SongIndex, words: WordTerms): RowsByScore {
+  const rowsByScore: RowsByScore = new Map()
+  findAllSongRows(index, words.selecting).forEach((selectingQuality, songRow) => {
+    let score = selectingQuality
+    for (const term of words.required) {
+      const quality = getSongQuality(index, songRow, term)
+      if (quality === MatchQuality.none) return
+      score += quality
+    }
+    for (const term of words.optional) score += getSongQuality(index, songRow, term)
+    addRows(rowsByScore, score, [songRow])
+  })
+  return rowsByScore
 }

@@ -1,4 +1,4 @@
-import { createNameColumn, createRow, type NameColumn } from './name-column'
+import { createNameTable, type Name, type NameTable } from './name-table'
 
 export interface SearchableSong {
   id: string
@@ -11,9 +11,9 @@ export interface SearchableSong {
 export interface SongIndex<Song extends SearchableSong = SearchableSong> {
   songs: readonly Song[]
   /** One row a song, in the order of `songs`. */
-  titles: NameColumn
+  titles: NameTable
   /** One row an artist, in the order of their first songs. */
-  artists: NameColumn
+  artists: NameTable
   artistRowBySongRow: number[]
   songRowsByArtistRow: number[][]
 }
@@ -23,16 +23,16 @@ export function createSongIndex<Song extends SearchableSong>(
   songs: readonly Song[]
 ): SongIndex<Song> {
   const artistRowByKey = new Map<string, number>()
-  const artistRows: string[] = []
+  const artistNames: Name[] = []
   const songRowsByArtistRow: number[][] = []
 
   const artistRowBySongRow = songs.map(({ artist, artistReading }, songRow) => {
     const artistKey = artistReading ? `${artist}\0${artistReading}` : artist
     let artistRow = artistRowByKey.get(artistKey)
     if (artistRow === undefined) {
-      artistRow = artistRows.length
+      artistRow = artistNames.length
       artistRowByKey.set(artistKey, artistRow)
-      artistRows.push(createRow(artist, artistReading))
+      artistNames.push({ text: artist, reading: artistReading })
       songRowsByArtistRow.push([])
     }
     songRowsByArtistRow[artistRow]?.push(songRow)
@@ -41,8 +41,10 @@ export function createSongIndex<Song extends SearchableSong>(
 
   return {
     songs,
-    titles: createNameColumn(songs.map((song) => createRow(song.title, song.titleReading))),
-    artists: createNameColumn(artistRows),
+    titles: createNameTable(
+      songs.map((song) => ({ text: song.title, reading: song.titleReading }))
+    ),
+    artists: createNameTable(artistNames),
     artistRowBySongRow,
     songRowsByArtistRow
   }

@@ -1,10 +1,11 @@
 import { getSongIdentity, normalizeName } from '../text'
-import { foldText } from './fold-text'
+import { foldText, removeLeadingArticle } from './fold-text'
 import { stripMachineSuffix } from './machine-suffix'
 import type { SearchableSong } from './song-index'
 
-/** A credit ends at a bracket, so that "(Remix)" after it still tells two songs apart. */
-const GUEST_CREDIT_PATTERN = /(?!^)\b(?:feat[. ]|ft\.|featuring )[^()[\]]+/i
+/** A credit with the guest's band, as in "feat.HIDE(GReeeeN)", but not with a version after it. */
+const GUEST_CREDIT_PATTERN =
+  /(?!^)\b(?:feat[. ]|ft\.|featuring )(?:(?! -)[^()[\]~〜])+(?:\((?![^)]*(?:mix|ver|live|edit|acoustic|part))[^)]*\))?/i
 
 /** Folds a title or an artist, without its "feat." credit. */
 function foldName(name: string): string {
@@ -15,29 +16,34 @@ function foldName(name: string): string {
     : foldedName
 }
 
+function getKey(name: string): string {
+  return removeLeadingArticle(foldName(name)).replaceAll(' ', '')
+}
+
 function getKeyWithArticle(name: string): string {
   return foldName(name).replaceAll(' ', '')
 }
 
-function getKey(name: string): string {
-  const foldedName = foldName(name)
-  return (foldedName.startsWith('the ') ? foldedName.slice('the '.length) : foldedName).replaceAll(
-    ' ',
-    ''
+function filterByArtist<Song extends SearchableSong>(songs: Song[], artist: string): Song[] {
+  const key = getKey(artist)
+  const keyWithArticle = getKeyWithArticle(artist)
+  return songs.filter((song) =>
+    [song.artist, song.artistReading].some(
+      (name) => name && (getKey(name) === key || getKeyWithArticle(name) === keyWithArticle)
+    )
   )
 }
 
-function hasArtist(song: SearchableSong, artist: string): boolean {
-  return [song.artist, song.artistReading].some(
-    (name) =>
-      name &&
-      (getKey(name) === getKey(artist) || getKeyWithArticle(name) === getKeyWithArticle(artist))
-  )
-}
-
-function hasTitleWithArticle(song: SearchableSong, title: string): boolean {
-  return [song.title, song.titleReading].some(
-    (name) => name && getKeyWithArticle(name) === getKeyWithArticle(title)
+/** With no artist to confirm it, "One" is not "The One". */
+function filterByTitleWithArticle<Song extends SearchableSong>(
+  songs: Song[],
+  title: string
+): Song[] {
+  const key = getKeyWithArticle(title)
+  return songs.filter((song) =>
+    [stripMachineSuffix(song.title), song.titleReading].some(
+      (name) => name && getKeyWithArticle(name) === key
+    )
   )
 }
 
@@ -68,9 +74,9 @@ export function createSongMatcher<Song extends SearchableSong>(
     const title = stripMachineSuffix(labelledTitle)
     const sameTitleSongs = songsByTitleKey.get(getKey(title)) ?? []
     if (artist.trim() === '') {
-      return getUniqueSong(sameTitleSongs.filter((song) => hasTitleWithArticle(song, title)))
+      return getUniqueSong(filterByTitleWithArticle(sameTitleSongs, title))
     }
-    const candidates = sameTitleSongs.filter((song) => hasArtist(song, artist))
+    const candidates = filterByArtist(sameTitleSongs, artist)
     const identity = getSongIdentity({ title, artist })
     return (
       candidates.find((song) => getSongIdentity(song) === identity) ??
