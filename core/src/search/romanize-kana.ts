@@ -15,13 +15,20 @@ const SYLLABLES = `
     isSmall: keys.startsWith('x')
   }))
 
+/** Typed "ti" is てぃ in Hepburn and ち in kunrei, so both are spelled "chi". Likewise "tu", "du". */
+const KUNREI_CONSONANTS: Record<string, string> = { てi: 'ch', とu: 'ts', どu: 'z' }
+
 /** Replaces the last vowel of `romaji` with a small kana: "ki" and "ya" give "kya". */
 function appendSmallKana(romaji: string, previousKana: string, small: string): string {
   const stem = romaji.slice(0, -1)
   if (previousKana === 'う') return `${stem}w${small}`
-  // Typed "ti" is ち in kunrei and てぃ in Hepburn, so both have one spelling.
-  if (previousKana === 'て') return stem.replace(/tt$/, 'cch').replace(/t$/, 'ch') + small.slice(-1)
   if ('しじちぢ'.includes(previousKana)) return stem + small.slice(-1)
+  const consonant = KUNREI_CONSONANTS[previousKana + small]
+  if (consonant)
+    return (
+      stem.replace(/[td]+$/, (old) => (old.length > 1 ? consonant[0] + consonant : consonant)) +
+      small
+    )
   return 'あいえおをん'.includes(previousKana) ? romaji + small : stem + small
 }
 
@@ -46,7 +53,7 @@ export function romanizeKana(text: string): string {
     }
 
     const letters = syllable.romaji
-    if (letters === lastLetter || (letters === 'u' && lastLetter === 'o')) {
+    if (letters === lastLetter || (letters === 'u' && lastLetter === 'o' && !syllable.isSmall)) {
       romaji += ' '
       continue
     }

@@ -1,5 +1,5 @@
 import { findBestRows, getRowQuality } from './find-rows'
-import type { Term } from './query-terms'
+import type { Term, WordTerms } from './query-terms'
 import type { SongIndex } from './song-index'
 import { MatchQuality } from './spelling'
 
