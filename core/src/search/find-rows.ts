@@ -51,7 +51,10 @@ export function findBestRows(table: NameTable, term: Term, limit: number): Quali
   }
   for (const spelling of term) {
     const column = table[spelling.columnName]
-    findExactRows(column, spelling, limit).forEach(addRow)
+    if (spelling.typoAnchors.length === 0) {
+      findExactRows(column, spelling, limit).forEach(addRow)
+      continue
+    }
     for (const { start, quality } of findTypoMatches(column, spelling, column.text, 0)) {
       addRow(quality, findRowAtOffset(column, start))
     }

@@ -1,5 +1,11 @@
 import type { NameColumn } from './name-table'
-import { getSpanQuality, type MatchQuality, type Spelling, type TypoAnchor } from './spelling'
+import {
+  getExactQuality,
+  getSpanQuality,
+  type MatchQuality,
+  type Spelling,
+  type TypoAnchor
+} from './spelling'
 
 // A typo is one character that is missing, extra, wrong or swapped with the next.
 
@@ -54,8 +60,8 @@ function findTypoEnds(text: string, start: number, typedText: string): number[] 
 }
 
 /**
- * Finds the matches with a typo that start a name or a word. `searchedText` is the part of the
- * column's text to search, and starts at `baseOffset`.
+ * Finds the exact matches, and the matches with a typo that start a name or a word.
+ * `searchedText` is the part of the column's text to search, and starts at `baseOffset`.
  */
 export function findTypoMatches(
   column: NameColumn,
@@ -69,6 +75,10 @@ export function findTypoMatches(
   for (const anchor of spelling.typoAnchors) {
     let hit = searchedText.indexOf(anchor.text)
     for (; hit !== -1; hit = searchedText.indexOf(anchor.text, hit + 1)) {
+      if (anchor.maxOffset === 0 && searchedText.startsWith(spelling.text, hit)) {
+        const start = baseOffset + hit
+        matches.push({ start, quality: getExactQuality(column, spelling, start) })
+      }
       const lastStart = baseOffset + hit - anchor.minOffset
       for (let start = baseOffset + hit - anchor.maxOffset; start <= lastStart; start++) {
         if (text[start - 1] !== '\n' && !(hasWords && spaceFlags[start])) continue

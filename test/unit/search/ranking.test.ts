@@ -88,6 +88,11 @@ describe('typo matching', () => {
     expect(searchTitles(['ありがとう'], query)).toEqual(['ありがとう'])
   })
 
+  it('still finds a correct word inside a name beside a word with a typo', () => {
+    const song = createSong('Midnight', { artist: 'Strangers' })
+    expect(searchTitles([song], 'rangers mindig')).toEqual(['Midnight'])
+  })
+
   it('applies only when nothing else matches', () => {
     expect(searchTitles(['Live', 'Love'], 'love')).toEqual(['Love'])
   })
