@@ -8,8 +8,9 @@ const MAX_CANDIDATE_COUNT = 60
 const MAX_CANDIDATES_PER_ARTIST = 3
 const MIN_LIKED_RATING = 3
 
-/** The random term makes each refresh offer different songs. */
-const WEIGHTS = { genre: 3, likedArtist: 2, sameOctave: 1, wellKnown: 1, random: 2 }
+/** How many times likelier each property makes a song to be drawn. */
+const WEIGHTS = { likedArtist: 30, sameOctave: 3, wellKnown: 4 }
+const MIN_GENRE_SHARE = 0.01
 
 /** The genre to favour until the singer's history shows one. */
 const DEFAULT_GENRES: Record<Language, string> = { en: 'western', ja: 'japanese' }
@@ -29,8 +30,8 @@ interface SongFit {
 const UNKNOWN_FIT: SongFit = { semitonesOutside: Number.MAX_SAFE_INTEGER, isSameOctave: false }
 
 /**
- * The catalogue songs to offer the model, best first. A song that does not fit the singer's range
- * in its suggested key is offered only to fill one batch, closest first.
+ * Draws the catalogue songs to offer the model, in proportion to the singer's taste. A song that
+ * does not fit the range in its suggested key is offered only to fill one batch, closest first.
  */
 export function selectSuggestionCandidates(
   catalog: SuggestionCatalog,
@@ -43,11 +44,12 @@ export function selectSuggestionCandidates(
     .filter((song) => !knownSongs.catalogIds.has(song.id))
     .map((song) => {
       const fit = measureSongFit(request.range, song)
-      return { song, fit, score: scoreSong(song, fit, preferences) + WEIGHTS.random * getRandom() }
+      // Sorting by this key samples by weight without replacement (Efraimidis and Spirakis).
+      return { song, fit, sortKey: getRandom() ** (1 / computeWeight(song, fit, preferences)) }
     })
     .sort(
       (first, second) =>
-        first.fit.semitonesOutside - second.fit.semitonesOutside || second.score - first.score
+        first.fit.semitonesOutside - second.fit.semitonesOutside || second.sortKey - first.sortKey
     )
 
   const candidates: SuggestableSong[] = []
@@ -84,11 +86,11 @@ function measureSongFit(voice: VocalRange | null, song: SuggestableSong): SongFi
   return { semitonesOutside: semitonesAbove + semitonesBelow, isSameOctave: key.octaveShift === 0 }
 }
 
-function scoreSong(song: SuggestableSong, fit: SongFit, preferences: Preferences): number {
+function computeWeight(song: SuggestableSong, fit: SongFit, preferences: Preferences): number {
   return (
-    WEIGHTS.genre * (preferences.genreShares.get(song.genre) ?? 0) +
-    (preferences.likedArtists.has(song.artist) ? WEIGHTS.likedArtist : 0) +
-    (fit.isSameOctave ? WEIGHTS.sameOctave : 0) +
-    (song.rangeProbe ? WEIGHTS.wellKnown : 0)
+    (preferences.genreShares.get(song.genre) ?? MIN_GENRE_SHARE) *
+    (preferences.likedArtists.has(song.artist) ? WEIGHTS.likedArtist : 1) *
+    (fit.isSameOctave ? WEIGHTS.sameOctave : 1) *
+    (song.rangeProbe ? WEIGHTS.wellKnown : 1)
   )
 }

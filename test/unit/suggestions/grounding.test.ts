@@ -14,7 +14,10 @@ import { readStarterCatalog } from '../../shared/starter-catalog'
 const songs = readStarterCatalog()
 const catalog = createSuggestionCatalog(songs)
 const BASE_REQUEST = { performances: [], range: { low: 48, high: 67 }, timeZone: 'UTC' }
+const JAPANESE_SONG = { title: 'チェリー', artist: 'スピッツ' }
+const WESTERN_SONG = { title: 'Yesterday', artist: 'The Beatles' }
 
+const countGenre = (candidates, genre) => candidates.filter((song) => song.genre === genre).length
 const createPerformances = (sungSongs, rating = 5) =>
   sungSongs.map(({ title, artist }) => ({ title, artist, rating, tags: ['しっとり'] }))
 
@@ -74,22 +77,30 @@ describe('candidates', () => {
     ).toEqual([])
   })
 
+  test('the genres follow the mix of the liked songs', () => {
+    const performances = createPerformances([JAPANESE_SONG, WESTERN_SONG])
+    const candidates = selectCandidates({ performances })
+    expect(countGenre(candidates, 'japanese')).toBeGreaterThan(15)
+    expect(countGenre(candidates, 'western')).toBeGreaterThan(15)
+  })
+
+  test('a poorly rated song does not count towards its genre', () => {
+    const performances = [
+      ...createPerformances([JAPANESE_SONG]),
+      ...createPerformances([WESTERN_SONG], 1)
+    ]
+    expect(countGenre(selectCandidates({ performances }), 'japanese')).toBeGreaterThan(55)
+  })
+
   test.each([
-    ['japanese', 5],
-    ['western', 1]
-  ])('the first ten are %s after Japanese songs rated %i', (expectedGenre, rating) => {
-    const performances = createPerformances(
-      songs.filter(({ artist }) => artist === 'スピッツ'),
-      rating
-    )
-    const genres = selectCandidates({ performances })
-      .slice(0, 10)
-      .map(({ genre }) => genre)
-    expect(new Set(genres)).toEqual(new Set([expectedGenre]))
+    ['en', 'western'],
+    ['ja', 'japanese']
+  ])('an empty history in the language %s gets %s songs', (language, expectedGenre) => {
+    expect(countGenre(selectCandidates({ language }), expectedGenre)).toBeGreaterThan(55)
   })
 
   test('a liked artist gets three songs and no more', () => {
-    const performances = createPerformances([{ title: 'Yesterday', artist: 'The Beatles' }])
+    const performances = createPerformances([WESTERN_SONG])
     expect(
       selectCandidates({ performances }).filter(({ artist }) => artist === 'The Beatles')
     ).toHaveLength(3)
