@@ -1,5 +1,6 @@
 import { modelReplySchema, type SuggestionPrompt } from '@keyhako/core'
 import { z } from 'zod'
+import { describeError } from '../describe-error'
 import type { LanguageModel } from './services'
 
 interface ChatCompletionsSettings {
@@ -38,14 +39,7 @@ export function createChatCompletionsModel({
   return {
     async completePrompt(prompt, signal) {
       const body = JSON.stringify(buildRequestBody(model, prompt))
-      // A redirect would send a singer's history to an address that the operator did not set.
-      const response = await fetch(url, {
-        method: 'POST',
-        headers,
-        body,
-        signal,
-        redirect: 'manual'
-      })
+      const response = await sendRequest(url, { method: 'POST', headers, body, signal })
       if (!response.ok) {
         await response.body?.cancel()
         throw new Error(`The server at LLM_BASE_URL answered HTTP ${response.status}`)
@@ -67,6 +61,17 @@ function buildRequestBody(model: string, { instructions, data }: SuggestionPromp
       type: 'json_schema',
       json_schema: { name: 'song_suggestions', strict: true, schema: replyJsonSchema }
     }
+  }
+}
+
+async function sendRequest(url: URL, request: RequestInit): Promise<Response> {
+  try {
+    // A redirect would send a singer's history to an address that the operator did not set.
+    return await fetch(url, { ...request, redirect: 'manual' })
+  } catch (error) {
+    // A network error's own message is only "fetch failed".
+    if (!(error instanceof TypeError)) throw error
+    throw new Error(`Cannot reach LLM_BASE_URL: ${describeError(error.cause).message}`)
   }
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@keyhako/core'
 import type { FastifyReply } from 'fastify'
 import { BEARER_SECURITY, createAuthenticationHook } from '../auth/authenticate'
+import { consumeRateLimit } from '../auth/rate-limits'
 import { describeError } from '../describe-error'
 import { ApiError } from '../http/api-error'
 import type { RouteRegistrar } from '../http/api-server'
@@ -44,6 +45,8 @@ export const registerSuggestionRoutes: RouteRegistrar = (server, services) => {
       const signal = createDeadlineSignal(reply)
       const reservation = await reserveRefresh(database, userId, getNow(), body.timeZone)
       try {
+        // A failed or abandoned call uses no quota, but the operator still pays for it.
+        await consumeRateLimit(services, 'suggestionsPerUser', userId)
         const songs = await suggestSongs(languageModel, await loadCatalog(), body, signal)
         const usage = await chargeReservation(database, reservation, signal)
         const batch = { batchId: randomUUID(), createdAt: getNow().toISOString() }

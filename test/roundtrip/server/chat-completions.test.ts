@@ -111,6 +111,11 @@ test.each([400, 401, 429, 500, 503])(
   }
 )
 
+test('a dropped connection rejects with its cause', async () => {
+  handleRequest.mockImplementation((request) => void request.socket.destroy())
+  await expect(callModel()).rejects.toThrow('Cannot reach LLM_BASE_URL: other side closed')
+})
+
 test('a redirect is not followed', async () => {
   handleRequest.mockImplementationOnce((_request, reply) => reply.redirect('/other', 307))
   await expect(callModel()).rejects.toThrow('HTTP 307')

@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi 
 import { buildStandInReply } from '../../../dev/server/suggestion-stand-ins'
 import { startTemporaryServer } from '../../../dev/server/temporary-server'
 import { buildServer } from '../../../server/src/app'
+import { RATE_LIMITS } from '../../../server/src/auth/rate-limits'
 import { createSignedInUser } from '../../shared/accounts'
 
 /** 21:00 on 8 January in Tokyo. */
@@ -152,6 +153,15 @@ describe('failures', () => {
     expect((await requestSuggestions(user)).statusCode).toBe(503)
     expect(completePrompt).toHaveBeenCalledTimes(1)
     expect(await readQuota(user)).toEqual({ used: 0, reserved: 0 })
+  })
+
+  test('failed calls, which use no quota, are rate limited', async () => {
+    const user = await createUser()
+    const { maxRequests } = RATE_LIMITS.suggestionsPerUser
+    completePrompt.mockRejectedValue(new Error('fetch failed'))
+    for (let index = 0; index < maxRequests; index++) await requestSuggestions(user)
+    expect((await requestSuggestions(user)).json().code).toBe('rate_limited')
+    expect(completePrompt).toHaveBeenCalledTimes(maxRequests)
   })
 
   test('both attempts share one 13 s deadline', async () => {
