@@ -60,6 +60,8 @@ function planMonth(
         line,
         message: `rank ${rank} of ${month} is also on line ${linesByRank.get(rank)}`
       })
+    } else if (!values.song_id && !values.title) {
+      plan.problems.push({ line, message: `rank ${rank} has no song_id or title` })
     } else if (!song) {
       const name = values.song_id ? `song_id ${quoteValue(values.song_id)}` : describeSong(values)
       plan.problems.push({ line, message: `${name} is not in the catalogue, or is deleted` })

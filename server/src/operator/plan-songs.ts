@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { getSongIdentity } from '@keyhako/core'
+import { getSongIdentity, normalizeName } from '@keyhako/core'
 import type { ImportPlan } from './import-plan'
 import { describeSong, quoteValue, type LineProblem } from './problems'
 import type { ParsedFile } from './read-rows'
@@ -26,7 +26,7 @@ export function planSongImport(
     const [before, otherMatch] = findStoredSongs({ ...EMPTY_SONG, ...values })
     const after = applyValues(before, values)
     const earlierEdit = editsById.get(after.id)
-    const ruleProblem = findSongProblem(after)
+    const editProblem = findEditProblem({ line, before, after }, Boolean(values.id))
 
     if (otherMatch) {
       problems.push({ line, message: `several songs are ${describeSong(after)}. Give the id` })
@@ -35,13 +35,8 @@ export function planSongImport(
         line,
         message: `the song ${quoteValue(after.id)} is also on line ${earlierEdit.line}`
       })
-    } else if (!before && values.id && !after.title) {
-      problems.push({
-        line,
-        message: `no song has the id ${quoteValue(after.id)}, and a new song needs a title`
-      })
-    } else if (ruleProblem) {
-      problems.push({ line, message: ruleProblem })
+    } else if (editProblem) {
+      problems.push({ line, message: editProblem })
     } else {
       editsById.set(after.id, { line, before, after })
     }
@@ -85,6 +80,21 @@ function applyValues(before: SongRecord | undefined, values: Partial<SongRecord>
   if (values.id) return { ...before, ...values }
   // A title and artist that only identify the song do not change its spelling.
   return { ...before, ...values, id: before.id, title: before.title, artist: before.artist }
+}
+
+function findEditProblem({ before, after }: SongEdit, hasId: boolean): string | null {
+  if (!before && hasId && !after.title) {
+    return `no song has the id ${quoteValue(after.id)}, and a new song needs a title`
+  }
+  return findSongProblem(after) ?? (before ? findReusedId(before, after) : null)
+}
+
+/** A reused id, such as a row number, would replace the song in singers' histories. */
+function findReusedId(before: SongRecord, after: SongRecord): string | null {
+  const isSameTitle = normalizeName(before.title) === normalizeName(after.title)
+  const isSameArtist = normalizeName(before.artist) === normalizeName(after.artist)
+  if (isSameTitle || isSameArtist) return null
+  return `the id ${quoteValue(before.id)} belongs to ${describeSong(before)}. Leave it empty for a new song`
 }
 
 /** Reports each added, renamed or restored song whose title and artist another song has. */

@@ -60,6 +60,10 @@ export function readRows<Values>(
   const columnIndexes = Object.entries(header.mapping) as [string, number][]
   const headerCells = table.rows[header.rowIndex]?.cells ?? []
   const dataRows = table.rows.slice(header.rowIndex + 1)
+  if (dataRows.length + table.problems.length === 0) {
+    throw new Error('The file has a header and no rows.')
+  }
+
   const file: ParsedFile<Values> = {
     rows: [],
     problems: table.problems.map(({ line }) => ({

@@ -61,6 +61,10 @@ describe('songs', () => {
       [{ id: 'first', original_low: 69 }]
     ],
     ['no song has the id "frist", and a new song needs a title', [{ id: 'frist', genre: 'rock' }]],
+    [
+      'the id "first" belongs to "First" by "Test". Leave it empty for a new song',
+      [{ id: 'first', title: 'Other', artist: 'Someone' }]
+    ],
     ['the song "first" is also on line 2', [{ id: 'first' }, { title: 'First', artist: 'Test' }]],
     [
       'several songs are "Duplicate" by "Test". Give the id',
@@ -105,6 +109,7 @@ describe('ranking', () => {
   })
 
   test.each([
+    ['rank 1 has no song_id or title', [{ rank: 1 }]],
     ['song_id "removed" is not in the catalogue, or is deleted', [{ rank: 1, song_id: 'removed' }]],
     [
       '"Third" by "Test" is not in the catalogue, or is deleted',

@@ -98,3 +98,7 @@ test('a misspelled column is listed as ignored', () => {
 test('a file without a header names the required columns', () => {
   expect(() => readSongLines('Help,The Beatles')).toThrow('"id" or "title,artist"')
 })
+
+test('a file with only a header is rejected', () => {
+  expect(() => readSongLines('title,artist')).toThrow('a header and no rows')
+})
