@@ -8,6 +8,8 @@ export interface KeyExplanation {
   decidedBy: 'topNote' | 'lowNote' | 'centre'
   /** The keys, at the same octave, that fit as well as this one. Null if this one does not fit. */
   fittingKeys: { lowest: number; highest: number } | null
+  /** The song's top note is above the chest range and within the singer's falsetto. */
+  needsFalsetto: boolean
   originalKeyFit: KeyFit
   /** Semitones by which the song's own falsetto passes the singer's top note. */
   songFalsettoExcess: number
@@ -21,6 +23,7 @@ export function explainKey(voice: VocalRange, song: VocalRange, key: SongKey): K
     fit,
     decidedBy: findDecidingEnd(voice, song, shift),
     fittingKeys: findFittingKeys(voice, song, key.octaveShift, fit.status),
+    needsFalsetto: song.high + shift > voice.high && fit.semitonesAbove === 0,
     originalKeyFit: measureKeyFit(voice, song, ORIGINAL_KEY),
     songFalsettoExcess:
       song.falsettoHigh == null ? 0 : Math.max(0, song.falsettoHigh + shift - getTopNote(voice))

@@ -1,8 +1,14 @@
-import { suggestKey, type KeySuggestion, type SongKey } from '../key'
+import { ORIGINAL_KEY, measureKeyFit, suggestKey, type KeySuggestion, type SongKey } from '../key'
 import type { VocalRange } from '../notes'
 import { getSongRange, type Song } from './song'
 
-export type KeySource = 'planned' | 'last' | 'suggested'
+export interface KnownKeys {
+  planned: SongKey | null
+  last: SongKey | null
+  suggested: KeySuggestion | null
+}
+
+export type KeySource = keyof KnownKeys
 
 export interface DisplayedKey extends SongKey {
   source: KeySource
@@ -16,10 +22,7 @@ const KEY_PRECEDENCE: Record<RowKind, KeySource[]> = {
   own: ['planned', 'last', 'suggested']
 }
 
-export function chooseDisplayedKey(
-  rowKind: RowKind,
-  keys: Record<KeySource, SongKey | null>
-): DisplayedKey | null {
+export function chooseDisplayedKey(rowKind: RowKind, keys: KnownKeys): DisplayedKey | null {
   for (const source of KEY_PRECEDENCE[rowKind]) {
     const key = keys[source]
     if (key) return { keyShift: key.keyShift, octaveShift: key.octaveShift, source }
@@ -34,4 +37,28 @@ export function suggestKeyForSong(
 ): KeySuggestion | null {
   const songRange = song && getSongRange(song)
   return voice && songRange ? suggestKey(voice, songRange) : null
+}
+
+export interface KeyChoice {
+  name: KeySource | 'alternative' | 'original'
+  key: SongKey
+}
+
+/** The keys offered as one-tap chips. The original key is among them whenever it fits. */
+export function listKeyChoices(
+  { suggested, last, planned }: KnownKeys,
+  voice: VocalRange | null,
+  song: Song | undefined
+): KeyChoice[] {
+  const songRange = song && getSongRange(song)
+  const isOriginalSingable =
+    voice && songRange && measureKeyFit(voice, songRange, ORIGINAL_KEY).status !== 'outOfRange'
+  const candidates: [KeyChoice['name'], SongKey | null][] = [
+    ['suggested', suggested],
+    ['alternative', suggested?.alternative ?? null],
+    ['last', last],
+    ['planned', planned],
+    ['original', isOriginalSingable ? ORIGINAL_KEY : null]
+  ]
+  return candidates.flatMap(([name, key]) => (key ? { name, key } : []))
 }

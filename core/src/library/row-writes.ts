@@ -24,6 +24,16 @@ export function draftDeletion<Table extends Exclude<TableName, 'profile'>>(
   return { table, row: { ...row, deleted: true } } as RowDraft
 }
 
+/** Writes nothing if the row is already deleted. */
+export function planDeleteRow(
+  { library }: WriteContext,
+  table: Exclude<TableName, 'profile'>,
+  id: string
+): RowDraft[] {
+  const row = library.getRow(table, id)
+  return row && !row.deleted ? [draftDeletion(table, row)] : []
+}
+
 /** Gives a draft an `updatedAt` that beats the row's previous version, even on a slow clock. */
 export function stampDraft({ library, now }: WriteContext, { table, row }: RowDraft): RowChange {
   const previousRow = library.getRow(table, row.id)

@@ -1,4 +1,5 @@
 import type { SetlistItem, SongRef } from '../contract'
+import { createPlannedKeyFields, getPlannedKey, type SongKey } from '../key'
 import { getSessionDate, type Library, type RowDraft, type WriteContext } from '../library'
 import { POSITION_GAP, getNextPosition } from './positions'
 
@@ -6,17 +7,23 @@ export function listSessionItems(library: Library, sessionDate: string): Setlist
   return library.listSetlistItems().filter((item) => item.sessionDate === sessionDate)
 }
 
-/** Appends songs to today's setlist, each with its My List key. A song already in it is skipped. */
+export interface SetlistAddition {
+  songRef: SongRef
+  /** Defaults to the key planned in My List. */
+  key?: SongKey | null
+}
+
+/** Appends songs to today's setlist. A song already in it is skipped. */
 export function planAddSetlistItems(
   { library, now, createId }: WriteContext,
-  songRefs: readonly SongRef[]
+  additions: readonly SetlistAddition[]
 ): RowDraft[] {
   const sessionDate = getSessionDate(now)
   const items = listSessionItems(library, sessionDate)
   const songIds = new Set(items.map((item) => library.resolveSongRef(item.songRef).id))
   const drafts: RowDraft[] = []
-  for (const storedRef of songRefs) {
-    const songRef = library.resolveSongRef(storedRef)
+  for (const addition of additions) {
+    const songRef = library.resolveSongRef(addition.songRef)
     if (songIds.has(songRef.id)) continue
     songIds.add(songRef.id)
     const entry = library.findListEntry(songRef)
@@ -24,8 +31,7 @@ export function planAddSetlistItems(
       id: createId(),
       songRef,
       listEntryId: entry?.id ?? null,
-      plannedKey: entry?.plannedKey ?? null,
-      plannedOctave: entry?.plannedOctave ?? null,
+      ...createPlannedKeyFields(addition.key ?? (entry ? getPlannedKey(entry) : null)),
       sessionDate,
       position: getNextPosition(items) + drafts.length * POSITION_GAP,
       sung: false,

@@ -18,6 +18,10 @@ export function normalizeName(name: string): string {
   return name.normalize('NFKC').toLowerCase().replace(/\s/g, '')
 }
 
+export function isSameName(first: string, second: string): boolean {
+  return normalizeName(first) === normalizeName(second)
+}
+
 /** Two songs are the same song when this string is equal. */
 export function getSongIdentity(song: { title: string; artist: string }): string {
   return `${normalizeName(song.title)}\n${normalizeName(song.artist)}`
