@@ -1,0 +1,42 @@
+import type { DataServices, Unsubscribe } from '../app/services'
+import { openAccountStore, type AccountStore } from './account/account-store'
+import { openBaseStores, type BaseStores } from './base-stores'
+import { startCatalogUpdates } from './catalog/catalog-updates'
+import { openSuggestionStore, type SuggestionStore } from './discover/suggestion-store'
+import { openAutoPickStore, type AutoPickStore } from './lists/auto-pick-store'
+import { openPremiumStore, type PremiumStore } from './premium/premium-store'
+
+export interface AppData extends BaseStores {
+  account: AccountStore
+  premium: PremiumStore
+  suggestions: SuggestionStore
+  autoPick: AutoPickStore
+}
+
+/** Loads every store from the phone's storage. It makes no network call. */
+export async function openAppData(services: DataServices): Promise<AppData> {
+  const stores = await openBaseStores(services)
+  const account = await openAccountStore(stores)
+  const premium = await openPremiumStore(stores, account)
+  const [suggestions, autoPick] = await Promise.all([
+    openSuggestionStore(stores, account, premium),
+    openAutoPickStore(stores, premium)
+  ])
+  return { ...stores, account, premium, suggestions, autoPick }
+}
+
+/** Starts the network work that runs for as long as the app does. */
+export function startBackgroundTasks({
+  services,
+  catalog,
+  popular,
+  account,
+  premium
+}: AppData): Unsubscribe {
+  const stopFunctions = [
+    startCatalogUpdates(services, catalog, popular),
+    account.startAutomaticSync(),
+    premium.startSubscriptionChecks()
+  ]
+  return () => stopFunctions.forEach((stopTask) => stopTask())
+}

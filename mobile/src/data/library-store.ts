@@ -1,0 +1,131 @@
+import {
+  Library,
+  ROW_SCHEMAS,
+  TABLE_NAMES,
+  planUndo,
+  stampDraft,
+  type RowChange,
+  type TableName,
+  type LibraryRow,
+  type WritePlan
+} from '@keyhako/core'
+import { z } from 'zod'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { DataServices } from '../app/services'
+import { PERSONAL_PREFIX, type LocalStorage } from './storage/local-storage'
+import { createSerialQueue } from './storage/serial-queue'
+
+export const ROW_PREFIX = `${PERSONAL_PREFIX}rows/`
+
+const syncMarkSchema = z.object({
+  syncStatus: z.enum(['pending', 'synced', 'refused']),
+  /** The server's code, while the status is 'refused'. */
+  refusalCode: z.string().optional()
+})
+
+/** A row and its sync mark are one stored value, so they cannot disagree. */
+export type RowRecord = LibraryRow & z.infer<typeof syncMarkSchema>
+
+export interface LibraryState {
+  /** Mutated in place. Select values from it; its getters return stable references. */
+  library: Library
+  pendingCount: number
+  refusedCount: number
+}
+
+export interface LibraryStore {
+  state: StoreApi<LibraryState>
+  /** Saves the plan's rows as pending in one write. If the write fails, nothing changes. */
+  saveRows(plan: WritePlan): Promise<RowChange[]>
+  undoChanges(changes: readonly RowChange[]): Promise<RowChange[]>
+  /** Stores records exactly as given, for sync. `planRecords` runs after all earlier writes. */
+  writeRecords(planRecords: () => RowRecord[]): Promise<void>
+  getRecord(table: TableName, id: string): RowRecord | undefined
+  listRecords(): RowRecord[]
+  /** The pending and the refused records. */
+  listUnsyncedRecords(): RowRecord[]
+  eraseRows(): Promise<void>
+}
+
+export async function openLibraryStore(
+  { clock, createId }: DataServices,
+  storage: LocalStorage
+): Promise<LibraryStore> {
+  const records = new Map<string, RowRecord>()
+  const unsyncedRecords = {
+    pending: new Map<string, RowRecord>(),
+    refused: new Map<string, RowRecord>()
+  }
+  const enqueueTask = createSerialQueue()
+  const state = createStore<LibraryState>(createEmptyState)
+
+  function applyRecords(newRecords: RowRecord[]): void {
+    for (const record of newRecords) {
+      const key = getRecordKey(record.table, record.row.id)
+      records.set(key, record)
+      unsyncedRecords.pending.delete(key)
+      unsyncedRecords.refused.delete(key)
+      if (record.syncStatus !== 'synced') unsyncedRecords[record.syncStatus].set(key, record)
+    }
+    state.getState().library.applyRows(newRecords)
+    state.setState({
+      pendingCount: unsyncedRecords.pending.size,
+      refusedCount: unsyncedRecords.refused.size
+    })
+  }
+
+  async function commitRecords(newRecords: RowRecord[]): Promise<void> {
+    if (newRecords.length === 0) return
+    const entries = newRecords.map((record) => [getRecordKey(record.table, record.row.id), record])
+    await storage.writeValues(Object.fromEntries(entries))
+    applyRecords(newRecords)
+  }
+
+  function saveRows(plan: WritePlan): Promise<RowChange[]> {
+    return enqueueTask(async () => {
+      const context = { library: state.getState().library, now: clock.getNow(), createId }
+      const changes = plan(context).map((draft) => stampDraft(context, draft))
+      // An invalid row would be quarantined at the next launch, so it must fail the save instead.
+      for (const { written } of changes) ROW_SCHEMAS[written.table].parse(written.row)
+      await commitRecords(changes.map(({ written }) => ({ ...written, syncStatus: 'pending' })))
+      return changes
+    })
+  }
+
+  async function eraseRows(): Promise<void> {
+    await storage.removeValues(ROW_PREFIX)
+    records.clear()
+    unsyncedRecords.pending.clear()
+    unsyncedRecords.refused.clear()
+    state.setState(createEmptyState())
+  }
+
+  applyRecords((await Promise.all(TABLE_NAMES.map((table) => readRecords(storage, table)))).flat())
+
+  return {
+    state,
+    saveRows,
+    undoChanges: (changes) => saveRows((context) => planUndo(context, changes)),
+    writeRecords: (planRecords) => enqueueTask(() => commitRecords(planRecords())),
+    getRecord: (table, id) => records.get(getRecordKey(table, id)),
+    listRecords: () => Array.from(records.values()),
+    listUnsyncedRecords: () => [
+      ...unsyncedRecords.pending.values(),
+      ...unsyncedRecords.refused.values()
+    ],
+    eraseRows: () => enqueueTask(eraseRows)
+  }
+}
+
+function createEmptyState(): LibraryState {
+  return { library: new Library(), pendingCount: 0, refusedCount: 0 }
+}
+
+function getRecordKey(table: TableName, id: string): string {
+  return `${ROW_PREFIX}${table}/${id}`
+}
+
+async function readRecords(storage: LocalStorage, table: TableName): Promise<RowRecord[]> {
+  const recordSchema = syncMarkSchema.extend({ table: z.literal(table), row: ROW_SCHEMAS[table] })
+  return (await storage.readValuesAtLaunch(getRecordKey(table, ''), recordSchema)) as RowRecord[]
+}
