@@ -49,6 +49,14 @@ export default defineConfig(
     files: ['{core,mobile}/src/**/*.{ts,tsx}'],
     rules: {
       'no-console': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['date-fns', 'lucide-react-native'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Metro does not tree-shake: import each function or icon from its own path.'
+        }))
+      ],
       'no-restricted-globals': [
         'error',
         ...HERMES_MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE }))

@@ -1,0 +1,11 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from './tokens'
+
+export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.group}>{children}</View>
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm }
+})

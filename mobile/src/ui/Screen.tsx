@@ -1,0 +1,54 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Glow } from './Glow'
+import { setToastOffset } from './toast/toast'
+import { colors, spacing } from './tokens'
+
+interface ScreenProps {
+  /** Fixed above the content: a TabHeader or StackHeader, and any search field or segments. */
+  header?: ReactNode
+  /** Fixed at the bottom and above the keyboard: the screen's main action. */
+  footer?: ReactNode
+  /** Usually one ScrollContent or List. */
+  children: ReactNode
+}
+
+export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets()
+  const tabBarHeight = useContext(BottomTabBarHeightContext)
+  const bottomInset = tabBarHeight === undefined ? Math.max(insets.bottom, spacing.sm) : 0
+  const [footerHeight, setFooterHeight] = useState(0)
+
+  const toastOffset = (tabBarHeight ?? bottomInset) + (footer ? footerHeight : spacing.md)
+  useFocusEffect(useCallback(() => setToastOffset(toastOffset), [toastOffset]))
+
+  return (
+    <View style={[styles.screen, { paddingBottom: bottomInset }]}>
+      <Glow />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.header, { paddingTop: Math.max(insets.top, spacing.md) }]}>
+          {header}
+        </View>
+        <View style={styles.fill}>{children}</View>
+        {footer && (
+          <View
+            style={styles.footer}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md }
+})
