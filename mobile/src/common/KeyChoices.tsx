@@ -1,0 +1,24 @@
+import { isSameKey, type KeyChoice, type SongKey } from '@keyhako/core'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { describeKeyBriefly } from '../i18n/key-text'
+import { Chip } from '../ui/Chip'
+
+interface KeyChoicesProps {
+  choices: readonly KeyChoice[]
+  selectedKey: SongKey | null
+  onSelect(key: SongKey): void
+}
+
+/** One-tap chips for a song's known keys. Put them in a ChipGroup. */
+export function KeyChoices({ choices, selectedKey, onSelect }: KeyChoicesProps): ReactElement[] {
+  const { t } = useTranslation()
+  return choices.map(({ name, key }) => (
+    <Chip
+      key={name}
+      label={t(`key.choice.${name}`, { key: describeKeyBriefly(t, key) })}
+      isSelected={isSameKey(key, selectedKey)}
+      onPress={() => onSelect(key)}
+    />
+  ))
+}

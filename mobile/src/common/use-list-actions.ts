@@ -1,0 +1,78 @@
+import {
+  createPlannedKeyFields,
+  getPlannedKey,
+  isSameKey,
+  planAddListEntry,
+  planAddSetlistItems,
+  planEditListEntry,
+  type ListEntry,
+  type SetlistAddition,
+  type SongKey,
+  type SongRef
+} from '@keyhako/core'
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAppData } from '../data/hooks'
+import { describeKeyBriefly } from '../i18n/key-text'
+import { showToast, type ToastContent } from '../ui/toast/toast'
+import { useSave } from './use-save'
+
+/** Each action shows its own toast, and resolves to false if the write failed. */
+export interface ListActions {
+  /** For a song that is already listed, the toast says so and offers to update its key. */
+  addToMyList(songRef: SongRef, key: SongKey | null): Promise<boolean>
+  addToSetlist(additions: readonly SetlistAddition[]): Promise<boolean>
+}
+
+/** The result is stable between renders. */
+export function useListActions(): ListActions {
+  const { t } = useTranslation()
+  const { libraryStore } = useAppData()
+  const { saveRows, showUndoToast } = useSave()
+
+  return useMemo(() => {
+    function createKeyUpdateAction(
+      entry: ListEntry | undefined,
+      key: SongKey | null
+    ): ToastContent['action'] {
+      if (!entry || !key || isSameKey(key, getPlannedKey(entry))) return undefined
+      return {
+        label: t('common.lists.updateKey', { key: describeKeyBriefly(t, key) }),
+        onPress: () =>
+          void saveRows(
+            (context) => planEditListEntry(context, entry.id, createPlannedKeyFields(key)),
+            t('common.lists.keyUpdated')
+          )
+      }
+    }
+
+    return {
+      async addToMyList(songRef, key) {
+        const changes = await saveRows(
+          (context) => planAddListEntry(context, songRef, key),
+          t('common.lists.addedToMyList')
+        )
+        if (changes?.length === 0) {
+          const entry = libraryStore.state.getState().library.findListEntry(songRef)
+          showToast({
+            tone: 'info',
+            message: t('common.lists.alreadyInMyList'),
+            action: createKeyUpdateAction(entry, key)
+          })
+        }
+        return changes !== null
+      },
+      async addToSetlist(additions) {
+        const changes = await saveRows((context) => planAddSetlistItems(context, additions))
+        if (changes === null) return false
+        if (changes.length === 0)
+          showToast({ tone: 'info', message: t('common.lists.alreadyInSetlist') })
+        else
+          showUndoToast(t('common.lists.addedToSetlist', { count: changes.length }), () =>
+            libraryStore.undoChanges(changes)
+          )
+        return true
+      }
+    }
+  }, [t, libraryStore, saveRows, showUndoToast])
+}

@@ -1,0 +1,50 @@
+import type { RowChange, WritePlan } from '@keyhako/core'
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAppData } from '../data/hooks'
+import { showToast } from '../ui/toast/toast'
+
+export interface SaveActions {
+  /**
+   * Saves a plan's rows. After the write, `message` is shown in a toast with Undo. On failure an
+   * error toast is shown and the result is null.
+   */
+  saveRows(plan: WritePlan, message?: string): Promise<RowChange[] | null>
+  /** Runs any other write to storage. On failure an error toast is shown and the result is null. */
+  runWrite<Result>(write: () => Promise<Result>): Promise<Result | null>
+  showUndoToast(message: string, undoWrite: () => Promise<unknown>): void
+}
+
+/** The result is stable between renders. */
+export function useSave(): SaveActions {
+  const { t } = useTranslation()
+  const { libraryStore, diagnostics } = useAppData()
+
+  return useMemo(() => {
+    const runWrite: SaveActions['runWrite'] = async (write) => {
+      try {
+        return await write()
+      } catch (error) {
+        diagnostics.logError('storage.write', error)
+        showToast({ tone: 'error', message: t('common.saveFailed') })
+        return null
+      }
+    }
+
+    const showUndoToast: SaveActions['showUndoToast'] = (message, undoWrite) => {
+      showToast({
+        message,
+        action: { label: t('common.undo'), onPress: () => void runWrite(undoWrite) }
+      })
+    }
+
+    const saveRows: SaveActions['saveRows'] = async (plan, message) => {
+      const changes = await runWrite(() => libraryStore.saveRows(plan))
+      if (changes?.length && message)
+        showUndoToast(message, () => libraryStore.undoChanges(changes))
+      return changes
+    }
+
+    return { saveRows, runWrite, showUndoToast }
+  }, [t, libraryStore, diagnostics])
+}

@@ -1,0 +1,3 @@
+export function MoodListsScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function AddToMyListScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function MyListScreen(): null {
+  return null
+}

@@ -1,0 +1,55 @@
+import type { SongKey, SongRef } from '@keyhako/core'
+import Plus from 'lucide-react-native/icons/plus'
+import { useCallback, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { TabProps } from '../app/routes'
+import { CatalogBanner } from '../common/CatalogBanner'
+import { SongSearchResults } from '../common/SongSearchResults'
+import { useAppData } from '../data/hooks'
+import { Button } from '../ui/Button'
+import { Screen } from '../ui/Screen'
+import { SearchField } from '../ui/SearchField'
+import { TabHeader } from '../ui/TabHeader'
+import { RecentSongs } from './RecentSongs'
+import { useLogQuery } from './use-log-query'
+
+export function LogScreen({ navigation }: TabProps<'Log'>): ReactElement {
+  const { t } = useTranslation()
+  const { songFinder } = useAppData()
+  const { query, setQuery, fieldKey } = useLogQuery()
+  const openLogForm = useCallback(
+    (songRef: SongRef, key: SongKey | null) => navigation.navigate('LogForm', { songRef, key }),
+    [navigation]
+  )
+
+  return (
+    <Screen
+      header={
+        <>
+          <TabHeader title={t('log.title')} />
+          <SearchField
+            key={fieldKey}
+            placeholder={t('common.search.placeholder')}
+            onFocus={songFinder.prepareSearch}
+            onChangeQuery={setQuery}
+          />
+          <CatalogBanner />
+        </>
+      }
+      footer={
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('common.search.addCustomSong')}
+          onPress={() => navigation.navigate('AddCustomSong', { title: query, destination: 'log' })}
+        />
+      }
+    >
+      {query === '' ? (
+        <RecentSongs onSelectSong={openLogForm} />
+      ) : (
+        <SongSearchResults query={query} onSelectSong={openLogForm} />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,3 @@
+export function AccountRow(): null {
+  return null
+}

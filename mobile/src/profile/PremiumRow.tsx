@@ -1,0 +1,3 @@
+export function PremiumRow(): null {
+  return null
+}

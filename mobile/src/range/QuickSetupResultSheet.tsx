@@ -1,0 +1,50 @@
+import type { DerivedRange, ProbeSong } from '@keyhako/core'
+import Info from 'lucide-react-native/icons/info'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { RangeCard } from '../common/RangeCard'
+import { useSaveRange } from '../common/use-save-range'
+import { Banner } from '../ui/Banner'
+import { Button } from '../ui/Button'
+import { Sheet } from '../ui/Sheet'
+import { Text } from '../ui/Text'
+
+interface QuickSetupResultSheetProps {
+  range: DerivedRange<ProbeSong>
+  tickedCount: number
+  onClose(): void
+}
+
+const OUTLIER_ENDS = ['lowOutliers', 'highOutliers'] as const
+
+export function QuickSetupResultSheet({
+  range,
+  tickedCount,
+  onClose
+}: QuickSetupResultSheetProps): ReactElement {
+  const { t } = useTranslation()
+  const saveRange = useSaveRange()
+
+  function saveAndClose(): Promise<void> {
+    onClose()
+    return saveRange(range, 'quick')
+  }
+
+  return (
+    <Sheet title={t('range.setup.quick')} onClose={onClose}>
+      <RangeCard title={t('range.yourRange')} range={range} />
+      <Text color="textSecondary">{t('range.quick.basedOn', { ticked: tickedCount })}</Text>
+      {OUTLIER_ENDS.filter((end) => range[end].length > 0).map((end) => (
+        <Banner
+          key={end}
+          icon={Info}
+          message={t(`range.quick.${end}`, {
+            titles: range[end].map((song) => song.title).join(' · ')
+          })}
+        />
+      ))}
+      <Button label={t('range.saveRange')} onPress={saveAndClose} />
+      <Button variant="quiet" label={t('range.quick.goBack')} onPress={onClose} />
+    </Sheet>
+  )
+}

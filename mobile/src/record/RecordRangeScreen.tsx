@@ -1,0 +1,3 @@
+export function RecordRangeScreen(): null {
+  return null
+}

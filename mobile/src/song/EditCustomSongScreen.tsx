@@ -1,0 +1,92 @@
+import {
+  findCustomSongByName,
+  isSongReferenced,
+  planDeleteRow,
+  planSaveCustomSong
+} from '@keyhako/core'
+import { useFormik, type FormikErrors } from 'formik'
+import Link from 'lucide-react-native/icons/link'
+import Trash2 from 'lucide-react-native/icons/trash'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { ScreenProps } from '../app/routes'
+import { useDiscardGuard } from '../common/use-discard-guard'
+import { useSave } from '../common/use-save'
+import { useLibrary } from '../data/hooks'
+import { Button } from '../ui/Button'
+import { IconButton } from '../ui/IconButton'
+import { Screen } from '../ui/Screen'
+import { StackHeader } from '../ui/StackHeader'
+import { sanitizeCustomSong, validateCustomSong, type CustomSongValues } from './custom-song-values'
+import { CustomSongFields } from './CustomSongFields'
+
+export function EditCustomSongScreen({
+  navigation,
+  route
+}: ScreenProps<'EditCustomSong'>): ReactElement {
+  const { songId } = route.params
+  const { t } = useTranslation()
+  const library = useLibrary((current) => current)
+  const canDelete = useLibrary(() => !isSongReferenced(library, { kind: 'custom', id: songId }))
+  const { saveRows } = useSave()
+  const [initialValues] = useState(() => sanitizeCustomSong(library.getRow('customSongs', songId)!))
+
+  const form = useFormik({ initialValues, validate: validateSong, onSubmit: saveSong })
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty)
+
+  function validateSong(values: CustomSongValues): FormikErrors<CustomSongValues> {
+    const sameNameSong = findCustomSongByName(library, values)
+    const errors = validateCustomSong(t, values)
+    return sameNameSong && sameNameSong.id !== songId
+      ? { ...errors, title: t('song.custom.duplicate') }
+      : errors
+  }
+
+  async function saveSong(values: CustomSongValues): Promise<void> {
+    const input = { ...sanitizeCustomSong(values), id: songId }
+    if (!(await saveRows((context) => planSaveCustomSong(context, input), t('song.custom.saved'))))
+      return
+    allowLeaving()
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  async function deleteSong(): Promise<void> {
+    if (
+      !(await saveRows(
+        (context) => planDeleteRow(context, 'customSongs', songId),
+        t('song.custom.deleted')
+      ))
+    )
+      return
+    allowLeaving()
+    navigation.popTo('Home')
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader title={t('song.custom.editTitle')}>
+          {canDelete && (
+            <IconButton
+              icon={Trash2}
+              color="danger"
+              label={t('song.custom.delete')}
+              onPress={deleteSong}
+            />
+          )}
+        </StackHeader>
+      }
+      footer={<Button label={t('common.save')} onPress={form.submitForm} />}
+    >
+      <CustomSongFields form={form}>
+        <Button
+          variant="link"
+          icon={Link}
+          label={t('song.link.title')}
+          onPress={() => navigation.navigate('LinkCustomSong', { songId })}
+        />
+      </CustomSongFields>
+      {discardSheet}
+    </Screen>
+  )
+}
