@@ -1,0 +1,3 @@
+import type { Microphone } from '../../../mobile/src/app/services'
+
+export const browserMicrophone = {} as Microphone

@@ -1,0 +1,3 @@
+export function OutboxNotice(): null {
+  return null
+}
