@@ -4,7 +4,6 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi 
 import { buildStandInReply } from '../../../dev/server/suggestion-stand-ins'
 import { startTemporaryServer } from '../../../dev/server/temporary-server'
 import { buildServer } from '../../../server/src/app'
-import { RATE_LIMITS } from '../../../server/src/auth/rate-limits'
 import { createSignedInUser } from '../../shared/accounts'
 
 /** 21:00 on 8 January in Tokyo. */
@@ -157,11 +156,11 @@ describe('failures', () => {
 
   test('failed calls, which use no quota, are rate limited', async () => {
     const user = await createUser()
-    const { maxRequests } = RATE_LIMITS.suggestionsPerUser
+    const hourlyLimit = 60
     completePrompt.mockRejectedValue(new Error('fetch failed'))
-    for (let index = 0; index < maxRequests; index++) await requestSuggestions(user)
+    for (let index = 0; index < hourlyLimit; index++) await requestSuggestions(user)
     expect((await requestSuggestions(user)).json().code).toBe('rate_limited')
-    expect(completePrompt).toHaveBeenCalledTimes(maxRequests)
+    expect(completePrompt).toHaveBeenCalledTimes(hourlyLimit)
   })
 
   test('both attempts share one 13 s deadline', async () => {
