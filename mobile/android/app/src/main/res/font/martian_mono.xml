@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
 <font-family xmlns:app="http://schemas.android.com/apk/res-auto">
-    <font app:font="@font/martian_mono_semibold" app:fontStyle="normal" app:fontWeight="600" />
-    <font app:font="@font/martian_mono_bold" app:fontStyle="normal" app:fontWeight="700" />
+    <font app:font="@font/martianmono_semibold" app:fontStyle="normal" app:fontWeight="600" />
+    <font app:font="@font/martianmono_bold" app:fontStyle="normal" app:fontWeight="700" />
 </font-family>
