@@ -1,22 +1,36 @@
-import type { AccountFields } from '@keyhako/core'
-import { createStore, type StoreApi } from 'zustand/vanilla'
+import {
+  accountFieldsSchema,
+  signInResponseSchema,
+  type CodeRequest,
+  type SignInRequest
+} from '@keyhako/core'
 import type { Unsubscribe } from '../../app/services'
 import type { BaseStores } from '../base-stores'
+import { openSessionStore, type SessionStore } from './session-store'
 
-export interface AccountState {
-  /** The server-owned fields of the signed-in account. Null for a guest. */
-  signedInAccount: AccountFields | null
-}
-
-export interface AccountStore {
-  state: StoreApi<AccountState>
-  /** Stores server-owned fields that came in a reply other than a pull. A guest ignores them. */
-  updateAccountFields(fields: Partial<Omit<AccountFields, 'id'>>): Promise<void>
+export interface AccountStore extends Pick<SessionStore, 'state' | 'updateAccountFields'> {
+  requestCode(request: CodeRequest): Promise<void>
+  signIn(request: SignInRequest): Promise<void>
+  signOut(): Promise<void>
   startAutomaticSync(): Unsubscribe
 }
 
-export const openAccountStore: (stores: BaseStores) => Promise<AccountStore> = async () => ({
-  state: createStore<AccountState>(() => ({ signedInAccount: null })),
-  updateAccountFields: async () => {},
-  startAutomaticSync: () => () => {}
-})
+export async function openAccountStore(stores: BaseStores): Promise<AccountStore> {
+  const { api } = stores
+  const sessionStore = await openSessionStore(stores)
+  return {
+    state: sessionStore.state,
+    updateAccountFields: sessionStore.updateAccountFields,
+    requestCode: (body) => api.sendCommand({ method: 'POST', path: '/auth/request-code', body }),
+    async signIn(body) {
+      const { token, profile } = await api.fetchJson(
+        { method: 'POST', path: '/auth/sign-in', body },
+        signInResponseSchema
+      )
+      const fields = accountFieldsSchema.parse(profile)
+      await sessionStore.startSession({ address: body.email ?? body.phone, fields }, token)
+    },
+    signOut: sessionStore.endSession,
+    startAutomaticSync: () => () => {}
+  }
+}
