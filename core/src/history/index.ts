@@ -1,1 +1,6 @@
-export {}
+export * from './day-headings'
+export * from './history-search'
+export * from './moods'
+export * from './signature-songs'
+export * from './sort-performances'
+export * from './tag-writes'

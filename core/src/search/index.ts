@@ -1,3 +1,4 @@
+export { foldText } from './fold-text'
 export { stripMachineSuffix } from './machine-suffix'
 export { createSongSearch, searchSongs } from './search-songs'
 export { createSongIndex, type SearchableSong, type SongIndex } from './song-index'

@@ -1,1 +1,1 @@
-export const progress = {} as const
+export const progress = { title: 'Progress' } as const

@@ -1,0 +1,81 @@
+import { HISTORY_ORDERS, SIGNATURE_ORDERS, type MoodTag } from '@keyhako/core'
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
+import { Chip } from '../ui/Chip'
+import { OptionSheet } from '../ui/OptionSheet'
+import { SearchField } from '../ui/SearchField'
+import { Segments } from '../ui/Segments'
+import { spacing } from '../ui/tokens'
+import type { ChangeView, HistoryView } from './use-history-view'
+
+interface HistoryControlsProps {
+  view: HistoryView
+  tags: readonly MoodTag[]
+  onChange: ChangeView
+}
+
+const SEGMENTS = ['all', 'signature'] as const
+
+export function HistoryControls({ view, tags, onChange }: HistoryControlsProps): ReactElement {
+  const { t } = useTranslation()
+  const [isChoosingOrder, setIsChoosingOrder] = useState(false)
+  const orders = view.segment === 'all' ? HISTORY_ORDERS : SIGNATURE_ORDERS
+  const order = orders.find((offeredOrder) => offeredOrder === view.order) ?? 'date'
+  const orderName = t(`history.orders.${order}`)
+
+  return (
+    <>
+      {view.query !== null && (
+        <SearchField
+          autoFocus
+          placeholder={t('history.searchPlaceholder')}
+          onChangeQuery={(query) => onChange({ query })}
+        />
+      )}
+      <Segments
+        options={SEGMENTS.map((value) => ({ value, label: t(`history.segments.${value}`) }))}
+        value={view.segment}
+        onChange={(segment) => onChange({ segment })}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          icon={ArrowDownWideNarrow}
+          color="accent"
+          label={orderName}
+          accessibilityLabel={t('history.sortLabel', { order: orderName })}
+          onPress={() => setIsChoosingOrder(true)}
+        />
+        {tags.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            isSelected={id === view.tagId}
+            onPress={() => onChange({ tagId: id === view.tagId ? null : id })}
+          />
+        ))}
+      </ScrollView>
+      {isChoosingOrder && (
+        <OptionSheet
+          title={t('history.sortTitle')}
+          options={orders.map((value) => ({ value, label: t(`history.orders.${value}`) }))}
+          value={order}
+          onChange={(value) => onChange({ order: value })}
+          onClose={() => setIsChoosingOrder(false)}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  chipScroller: { flexGrow: 0, marginHorizontal: -spacing.gutter, marginBottom: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter }
+})

@@ -1,0 +1,29 @@
+import type { HistoryOrder } from '@keyhako/core'
+import { useCallback, useState } from 'react'
+
+export interface HistoryView {
+  segment: 'all' | 'signature'
+  order: HistoryOrder
+  tagId: string | null
+  /** Null while the search field is closed. */
+  query: string | null
+}
+
+export type ChangeView = (change: Partial<HistoryView>) => void
+
+const DEFAULT_VIEW: HistoryView = { segment: 'all', order: 'date', tagId: null, query: null }
+
+/** A new `savedPerformanceId` restores the default view, in which no filter can hide that row. */
+export function useHistoryView(savedPerformanceId: string | undefined): [HistoryView, ChangeView] {
+  const [view, setView] = useState(DEFAULT_VIEW)
+  const [shownPerformanceId, setShownPerformanceId] = useState(savedPerformanceId)
+  if (savedPerformanceId !== undefined && savedPerformanceId !== shownPerformanceId) {
+    setShownPerformanceId(savedPerformanceId)
+    setView(DEFAULT_VIEW)
+  }
+  const changeView = useCallback<ChangeView>(
+    (change) => setView((current) => ({ ...current, ...change })),
+    []
+  )
+  return [view, changeView]
+}
