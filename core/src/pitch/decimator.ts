@@ -17,9 +17,9 @@ export function createDecimator(
   onFrame: (frame: Float64Array) => void
 ): Decimator {
   const frame = new Float64Array(FRAME_SAMPLE_COUNT)
-  const positionStep = ANALYSIS_RATE_HZ / inputRateHz
   let frameLength = 0
-  /** The input sample's position between the current output sample (0) and the next (1). */
+  // The input sample's position between the current output sample (0) and the next
+  // (`inputRateHz`). These units keep it an integer, so rounding errors do not accumulate.
   let position = 0
   let currentSum = 0
   let currentWeight = 0
@@ -32,7 +32,7 @@ export function createDecimator(
     currentWeight = nextWeight
     nextSum = 0
     nextWeight = 0
-    position -= 1
+    position -= inputRateHz
     if (frameLength === FRAME_SAMPLE_COUNT) {
       frameLength = 0
       onFrame(frame)
@@ -46,13 +46,13 @@ export function createDecimator(
         const sample = samples[index]!
         // NaN fails both comparisons, so every corrupt sample counts as zero.
         if (sample < MAX_SAMPLE_MAGNITUDE && sample > -MAX_SAMPLE_MAGNITUDE) {
-          currentSum += sample * (1 - position)
+          currentSum += sample * (inputRateHz - position)
           nextSum += sample * position
         }
-        currentWeight += 1 - position
+        currentWeight += inputRateHz - position
         nextWeight += position
-        position += positionStep
-        if (position >= 1) emitSample()
+        position += ANALYSIS_RATE_HZ
+        if (position >= inputRateHz) emitSample()
       }
     }
   }

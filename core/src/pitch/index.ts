@@ -1,2 +1,3 @@
-export type { ListenerFailure } from './failure-detector'
+export type { ListenerFailure } from './failure-timer'
 export * from './note-listener'
+export type { ListenerPhase, OutOfRangeNote } from './note-tracker'

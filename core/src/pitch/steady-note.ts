@@ -2,6 +2,9 @@ import { convertSecondsToFrames } from './analysis-format'
 
 export const HOLD_FRAME_COUNT = convertSecondsToFrames(2)
 
+/** Anything shorter is a click or a chance pattern in noise. */
+const MIN_VOICE_FRAME_COUNT = convertSecondsToFrames(0.1)
+
 /** The center of the pitch is its mean over this many frames, which spans a vibrato cycle. */
 const CENTER_FRAME_COUNT = convertSecondsToFrames(0.3)
 const CENTER_TOLERANCE_SEMITONES = 0.5
@@ -24,8 +27,13 @@ export interface Hold {
   /** From the first frame on the note to the last one, with the gaps between them. */
   frameCount: number
   meanNote: number
-  /** The newest center of the pitch. */
-  currentNote: number
+}
+
+/** Returns the newest center of the pitch, or null if there is too little voice to measure it. */
+export function getSmoothedNote(history: NoteHistory): number | null {
+  const notes = removeOutliers(history.slice(0, CENTER_FRAME_COUNT)).filter((note) => note !== null)
+  if (notes.length < MIN_VOICE_FRAME_COUNT) return null
+  return notes.reduce((sum, note) => sum + note) / notes.length
 }
 
 /** Returns the longest steady note that is still sounding, or null if there is none. */
@@ -33,7 +41,7 @@ export function findHold(history: NoteHistory): Hold | null {
   const notes = removeOutliers(history)
   const newestIndex = notes.findIndex((note) => note !== null)
   const prefixSums = [0]
-  let hold: Hold | null = null
+  const hold = { frameCount: 0, meanNote: 0 }
   let gapLength = 0
   let missedCount = 0
   let lowestCenter = Infinity
@@ -57,13 +65,13 @@ export function findHold(history: NoteHistory): Hold | null {
       highestCenter = Math.max(highestCenter, center)
     }
     const meanNote = sum / noteCount
-    if (Math.max(highestCenter - meanNote, meanNote - lowestCenter) <= CENTER_TOLERANCE_SEMITONES) {
-      const currentCount = Math.min(noteCount, CENTER_FRAME_COUNT)
-      const currentNote = prefixSums[currentCount]! / currentCount
-      hold = { frameCount: index - newestIndex + 1, meanNote, currentNote }
+    const drift = Math.max(highestCenter - meanNote, meanNote - lowestCenter)
+    if (drift <= CENTER_TOLERANCE_SEMITONES) {
+      hold.frameCount = index - newestIndex + 1
+      hold.meanNote = meanNote
     }
   }
-  return hold
+  return hold.frameCount >= MIN_VOICE_FRAME_COUNT ? hold : null
 }
 
 /** Replaces with null each note that is far from the median of the newest frames. */
