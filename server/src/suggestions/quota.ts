@@ -7,6 +7,8 @@ import {
   type AiUsage
 } from '@keyhako/core'
 import { and, eq, lte } from 'drizzle-orm'
+import { getAccountFields } from '../auth/accounts'
+import { lockUser } from '../auth/lock-user'
 import { users } from '../auth/tables'
 import type { Database, Transaction } from '../database/connection'
 import { ApiError } from '../http/api-error'
@@ -33,7 +35,7 @@ export function reserveRefresh(
 ): Promise<Reservation> {
   return database.transaction(async (transaction) => {
     const user = await lockUser(transaction, userId)
-    const isPremium = user.premium && user.premiumUntil !== null && user.premiumUntil > now
+    const isPremium = getAccountFields(user, now).premium
     const dailyLimit = getPlanLimits(isPremium).aiRefreshesPerDay
     const usage = advanceAiUsage(user, now, timeZone)
     if (usage.aiUsedToday >= dailyLimit) {
@@ -101,17 +103,4 @@ async function countReservations(
     .delete(aiReservations)
     .where(and(belongsToUser, lte(aiReservations.expiresAt, now)))
   return transaction.$count(aiReservations, belongsToUser)
-}
-
-async function lockUser(
-  transaction: Transaction,
-  userId: string
-): Promise<typeof users.$inferSelect> {
-  const [user] = await transaction
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update')
-  if (!user) throw new ApiError('unauthorized', 'The account no longer exists')
-  return user
 }
