@@ -7,6 +7,7 @@ import { createTemporaryDatabaseUrl } from '../../dev/server/temporary-server'
 import { createSession } from '../../server/src/auth/sessions'
 import { users } from '../../server/src/auth/tables'
 import { closeDatabase, openDatabase, type Database } from '../../server/src/database/connection'
+import { runTransaction } from '../../server/src/database/transaction'
 
 export interface SyncFixture {
   database: Database
@@ -84,7 +85,7 @@ export async function insertSyntheticAccounts(
   rowsPerAccount: number
 ): Promise<SyntheticAccount[]> {
   const accounts: SyntheticAccount[] = []
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const addresses = Array.from({ length: accountCount }, () => ({
       address: `${randomUUID()}@example.com`
     }))

@@ -1,6 +1,7 @@
 import type { AccountFields } from '@keyhako/core'
 import { eq } from 'drizzle-orm'
 import type { Transaction } from '../database/connection'
+import { runTransaction } from '../database/transaction'
 import type { ServerServices } from '../services'
 import { deleteCode } from './codes'
 import { resetRateLimits } from './rate-limits'
@@ -36,7 +37,7 @@ export async function deleteAccount(
   { database, authSecret }: ServerServices,
   userId: string
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const [user] = await transaction.select().from(users).where(eq(users.id, userId))
     if (!user) return
     // Rows are locked in the same order as in signIn, so the two cannot deadlock.

@@ -1,4 +1,5 @@
 import type { SignInRequest, SignInResponse } from '@keyhako/core'
+import { runTransaction } from '../database/transaction'
 import { ApiError } from '../http/api-error'
 import type { ServerServices } from '../services'
 import { readProfile } from '../sync/profile'
@@ -21,7 +22,7 @@ export async function signIn(
   await consumeRateLimit(services, 'attemptsPerAddress', address)
   await consumeRateLimit(services, 'dailyAttemptsPerAddress', address)
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const now = getNow()
     const isValid = await consumeCode(transaction, authSecret, { address, code: request.code, now })
     if (!isValid) throw new ApiError('invalid_code', 'The code is wrong, expired or already used')
