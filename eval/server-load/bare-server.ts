@@ -27,12 +27,17 @@ server.get<{ Querystring: { since: string } }>('/sync', routeOptions, async (req
   })
   const changes = await pool.query({
     name: 'select_synced_rows',
-    text: `select table_name, content,
-             to_char(stored_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')
-           from synced_rows where user_id = $1 and stored_at > $2 order by stored_at limit $3`,
-    values: [userId, request.query.since, MAX_PULL_ROWS + 1]
+    text: `select table_name, string_agg(content::text, ',') as rows_json, count(*),
+             to_char(max(stored_at) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')
+           from (
+             select * from synced_rows where user_id = $1 and stored_at > $2
+             order by stored_at limit $3
+           ) page
+           group by table_name order by max(stored_at)`,
+    values: [userId, request.query.since, MAX_PULL_ROWS]
   })
-  return { account: account.rows[0], changes: changes.rows.map((row) => row.content) }
+  const rowsJson = changes.rows.map((table) => table.rows_json).join(',')
+  return `{"account":${JSON.stringify(account.rows[0])},"changes":[${rowsJson}]}`
 })
 
 server.post<{ Body: { changes: { performances: Performance[] } } }>(

@@ -38,6 +38,7 @@ export const pullResponseSchema = z.object({
   changes: changesSchema,
   /** The cursor to send, unchanged, as the next `since`. It is finer than a `Date`. */
   lastPulledAt: cursorSchema,
+  /** True for a full page, so the next page may be empty. */
   hasMore: z.boolean(),
   /** Changes when the database is restored. The client then pushes and pulls everything again. */
   epoch: z.string(),

@@ -9,6 +9,7 @@ import {
   type TableName,
   type LibraryRow
 } from '@keyhako/core'
+import { z } from 'zod'
 
 export interface CanonicalRow {
   tableName: TableName
@@ -21,6 +22,11 @@ export interface CanonicalRow {
 const PROFILE_UUID = '00000000-0000-0000-0000-000000000000'
 const CANONICAL_TIMESTAMP_SUFFIX = /:\d\d\.\d{3}Z$/
 
+/** Compiled schemas validate a large push several times faster. */
+const COMPILED_SCHEMAS = Object.fromEntries(
+  Object.entries(ROW_SCHEMAS).map(([tableName, schema]) => [tableName, z.compile(schema)])
+) as typeof ROW_SCHEMAS
+
 /**
  * Validates a pushed row, or throws a `ZodError`. The result has lower-case UUIDs, `toISOString()`
  * timestamps and, in a tombstone, no text.
@@ -32,7 +38,10 @@ export function parseCanonicalRow(tableName: TableName, input: unknown): Canonic
     return { tableName, id: PROFILE_UUID, updatedAt, content: { ...profile, updatedAt } }
   }
 
-  const libraryRow = { table: tableName, row: ROW_SCHEMAS[tableName].parse(input) } as LibraryRow
+  const libraryRow = {
+    table: tableName,
+    row: COMPILED_SCHEMAS[tableName].parse(input)
+  } as LibraryRow
   normalizeInPlace(libraryRow)
   const { row } = removeDeletedText(libraryRow)
   return { tableName, id: row.id, updatedAt: row.updatedAt, content: row }

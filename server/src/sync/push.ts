@@ -1,27 +1,29 @@
-import type { PushRequest, PushResponse } from '@keyhako/core'
+import type { PushRequest } from '@keyhako/core'
 import { and, eq, sql } from 'drizzle-orm'
 import { createUnauthorizedError } from '../auth/authenticate'
 import { users } from '../auth/tables'
 import type { Database, Transaction } from '../database/connection'
+import { runTransaction } from '../database/transaction'
 import { getRowKey, type CanonicalRow } from './canonical-rows'
-import { groupRowsByTable, type StoredRow } from './group-rows'
+import { ROWS_JSON_AGGREGATE, serializePushResponse, type TableJson } from './changes-json'
 import { syncedRows } from './tables'
 import { validatePush } from './validate-push'
 
+/** Stores the valid rows that win their conflicts, and returns the JSON of a `PushResponse`. */
 export async function pushChanges(
   database: Database,
   userId: string,
   changes: PushRequest['changes']
-): Promise<PushResponse> {
+): Promise<string> {
   const { rows, refused } = validatePush(changes)
-  const winningRows = await database.transaction(async (transaction) => {
+  const winningRows = await runTransaction(database, async (transaction) => {
     await lockUser(transaction, userId)
     const storableRows = rows.filter((row) => !isEmptyProfile(row))
     const writtenKeys = await upsertNewerRows(transaction, userId, storableRows)
     const losingRows = rows.filter((row) => !writtenKeys.has(getRowKey(row)))
     return selectStoredRows(transaction, userId, losingRows)
   })
-  return { newer: groupRowsByTable(winningRows), refused }
+  return serializePushResponse(winningRows, refused)
 }
 
 /** A profile without a range is never stored, so it can neither replace a range nor outrank one. */
@@ -72,12 +74,12 @@ async function selectStoredRows(
   transaction: Transaction,
   userId: string,
   rows: CanonicalRow[]
-): Promise<StoredRow[]> {
+): Promise<TableJson[]> {
   if (rows.length === 0) return []
   const tableNames = sql.param(rows.map((row) => row.tableName))
   const ids = sql.param(rows.map((row) => row.id))
   return transaction
-    .select({ tableName: syncedRows.tableName, content: syncedRows.content })
+    .select({ tableName: syncedRows.tableName, rowsJson: ROWS_JSON_AGGREGATE })
     .from(syncedRows)
     .where(
       and(
@@ -85,4 +87,5 @@ async function selectStoredRows(
         sql`(table_name, id) in (select * from unnest(${tableNames}::text[], ${ids}::uuid[]))`
       )
     )
+    .groupBy(syncedRows.tableName)
 }

@@ -5,6 +5,7 @@ import {
   pushRequestSchema,
   pushResponseSchema
 } from '@keyhako/core'
+import type { FastifyReply } from 'fastify'
 import { BEARER_SECURITY, createAuthenticationHook } from '../auth/authenticate'
 import type { ApiServer, RouteRegistrar } from '../http/api-server'
 import { createChangeReader } from './pull'
@@ -20,16 +21,12 @@ export const registerSyncRoutes: RouteRegistrar = (server, services) => {
 
 const registerPullAndPushRoutes: RouteRegistrar = (server, services) => {
   const readChanges = createChangeReader(services)
-  const routeOptions = {
-    onRequest: createAuthenticationHook(services),
-    // Rows are validated when they are stored, so replies skip a second validation.
-    serializerCompiler: () => (reply: unknown) => JSON.stringify(reply)
-  }
+  const onRequest = createAuthenticationHook(services)
 
   server.get(
     '/sync',
     {
-      ...routeOptions,
+      onRequest,
       schema: {
         summary: 'Pull the rows stored after a cursor',
         security: BEARER_SECURITY,
@@ -37,17 +34,13 @@ const registerPullAndPushRoutes: RouteRegistrar = (server, services) => {
         response: { 200: pullResponseSchema }
       }
     },
-    (request, reply) => {
-      // A phone's HTTP cache would otherwise keep memos after sign-out and account deletion.
-      reply.header('cache-control', 'no-store')
-      return readChanges(request.userId, request.query.since)
-    }
+    async ({ userId, query }, reply) => sendJsonText(reply, await readChanges(userId, query.since))
   )
 
   server.post(
     '/sync',
     {
-      ...routeOptions,
+      onRequest,
       bodyLimit: MAX_PUSH_BYTES,
       schema: {
         summary: 'Push changed rows',
@@ -56,6 +49,15 @@ const registerPullAndPushRoutes: RouteRegistrar = (server, services) => {
         response: { 200: pushResponseSchema }
       }
     },
-    (request) => pushChanges(services.database, request.userId, request.body.changes)
+    async ({ userId, body }, reply) =>
+      sendJsonText(reply, await pushChanges(services.database, userId, body.changes))
   )
+}
+
+function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
+  // A phone's HTTP cache would otherwise keep memos after sign-out and account deletion.
+  return reply
+    .header('cache-control', 'no-store')
+    .type('application/json; charset=utf-8')
+    .send(Buffer.from(json))
 }
