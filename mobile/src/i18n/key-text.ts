@@ -17,9 +17,9 @@ export function describeKeyBriefly(t: TFunction, { keyShift, octaveShift }: Song
 
 export function describeOctave(t: TFunction, octaveShift: number): string {
   if (octaveShift === 0) return t('key.sameOctave')
-  return t(octaveShift < 0 ? 'key.octavesLower' : 'key.octavesHigher', {
-    count: Math.abs(octaveShift)
-  })
+  const octaves = Math.abs(octaveShift)
+  if (octaves === 1) return t(octaveShift < 0 ? 'key.octaveLower' : 'key.octaveHigher')
+  return t(octaveShift < 0 ? 'key.octavesLower' : 'key.octavesHigher', { octaves })
 }
 
 /** `octaveShift` is not 0. */

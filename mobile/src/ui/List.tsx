@@ -35,6 +35,11 @@ function RowGap(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg
+  },
   rowGap: { height: spacing.md }
 })
