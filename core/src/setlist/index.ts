@@ -1,3 +1,8 @@
+export * from './auto-pick'
+export * from './carry-over'
 export * from './list-writes'
+export { getPickReason } from './pick-pool'
 export * from './positions'
+export { findSessionItem, findSessionPerformance, listSessionItems } from './session'
+export * from './session-key'
 export * from './setlist-writes'

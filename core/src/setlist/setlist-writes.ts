@@ -1,11 +1,10 @@
 import type { SetlistItem, SongRef } from '../contract'
 import { createPlannedKeyFields, getPlannedKey, type SongKey } from '../key'
-import { getSessionDate, type Library, type RowDraft, type WriteContext } from '../library'
-import { POSITION_GAP, getNextPosition } from './positions'
+import { draftDeletion, getSessionDate, type RowDraft, type WriteContext } from '../library'
+import { POSITION_GAP, getNextPosition, repositionRows } from './positions'
+import { listSessionItems } from './session'
 
-export function listSessionItems(library: Library, sessionDate: string): SetlistItem[] {
-  return library.listSetlistItems().filter((item) => item.sessionDate === sessionDate)
-}
+export type SetlistItemEdit = Partial<Pick<SetlistItem, 'plannedKey' | 'plannedOctave' | 'sung'>>
 
 export interface SetlistAddition {
   songRef: SongRef
@@ -40,4 +39,27 @@ export function planAddSetlistItems(
     drafts.push({ table: 'setlistItems', row })
   }
   return drafts
+}
+
+export function planEditSetlistItem(
+  { library }: WriteContext,
+  itemId: string,
+  edit: SetlistItemEdit
+): RowDraft[] {
+  const item = library.getRow('setlistItems', itemId)
+  return item && !item.deleted ? [{ table: 'setlistItems', row: { ...item, ...edit } }] : []
+}
+
+export function planMoveSetlistItem(
+  { library, now }: WriteContext,
+  itemId: string,
+  targetIndex: number
+): RowDraft[] {
+  const rows = repositionRows(listSessionItems(library, getSessionDate(now)), itemId, targetIndex)
+  return rows.map((row) => ({ table: 'setlistItems', row }))
+}
+
+export function planClearSetlist({ library, now }: WriteContext): RowDraft[] {
+  const items = listSessionItems(library, getSessionDate(now))
+  return items.map((item) => draftDeletion('setlistItems', item))
 }
