@@ -1,3 +1,57 @@
-export function AddToMyListScreen(): null {
-  return null
+import Plus from 'lucide-react-native/icons/plus'
+import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { ScreenProps } from '../app/routes'
+import { CatalogBanner } from '../common/CatalogBanner'
+import { SongSearchResults } from '../common/SongSearchResults'
+import { useListActions } from '../common/use-list-actions'
+import { useAppData } from '../data/hooks'
+import { Button } from '../ui/Button'
+import { Screen } from '../ui/Screen'
+import { SearchField } from '../ui/SearchField'
+import { StackHeader } from '../ui/StackHeader'
+import { SungSongs } from './add/SungSongs'
+
+/** Stays open after a song is added, so that several can be added in a row. */
+export function AddToMyListScreen({ navigation }: ScreenProps<'AddToMyList'>): ReactElement {
+  const { t } = useTranslation()
+  const { songFinder } = useAppData()
+  const { addToMyList } = useListActions()
+  const [typedQuery, setQuery] = useState('')
+  const query = useDeferredValue(typedQuery).trim()
+
+  return (
+    <Screen
+      header={
+        <>
+          <StackHeader title={t('lists.add.title')}>
+            <Button variant="link" label={t('common.done')} onPress={navigation.goBack} />
+          </StackHeader>
+          <SearchField
+            autoFocus
+            placeholder={t('common.search.placeholder')}
+            onFocus={songFinder.prepareSearch}
+            onChangeQuery={setQuery}
+          />
+          <CatalogBanner />
+        </>
+      }
+      footer={
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('common.search.addCustomSong')}
+          onPress={() =>
+            navigation.navigate('AddCustomSong', { title: query, destination: 'myList' })
+          }
+        />
+      }
+    >
+      {query === '' ? (
+        <SungSongs />
+      ) : (
+        <SongSearchResults query={query} onSelectSong={addToMyList} />
+      )}
+    </Screen>
+  )
 }
