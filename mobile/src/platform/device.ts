@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo'
 import { AppState } from 'react-native'
-import { getLocales, getTimeZone } from 'react-native-localize'
+import { getLocales } from 'react-native-localize'
 import type { Device, Unsubscribe } from '../app/services'
 
 export function createDevice(): Device {
@@ -9,7 +9,8 @@ export function createDevice(): Device {
 
   return {
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
-    getTimeZone,
+    // Hermes on iOS rejects some zone names, such as Asia/Kolkata, unless it resolved them itself.
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     addForegroundListener,
     addReconnectListener
   }

@@ -1,0 +1,49 @@
+const path = require('node:path')
+
+const rootDir = path.resolve(__dirname, '../..')
+
+// Babel inlines this into mobile/index.ts. The tests replace XMLHttpRequest, so nothing connects.
+process.env.KEYHAKO_API_URL = 'https://api.keyhako.test'
+
+// Packages that ship Flow, TypeScript, JSX or ES modules.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify',
+  'lucide-react-native',
+  'uuid'
+]
+
+const sharedOptions = {
+  rootDir,
+  roots: ['<rootDir>/test/phone'],
+  transform: {
+    'node_modules/(?!@?react-native/|react-native-get-random-values/).+\\.(m?js|jsx|tsx?)$':
+      '<rootDir>/test/phone/support/esbuild-transformer.cjs',
+    '\\.(m?js|jsx|tsx?)$': [
+      'babel-jest',
+      { configFile: path.join(rootDir, 'mobile/babel.config.js') }
+    ]
+  }
+}
+
+const createPlatformProject = (platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  setupFiles: ['<rootDir>/test/phone/support/mock-native-modules.ts'],
+  testPathIgnorePatterns: ['<rootDir>/test/phone/build/'],
+  clearMocks: true
+})
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    { ...sharedOptions, displayName: 'build', roots: ['<rootDir>/test/phone/build'] }
+  ]
+}
