@@ -83,6 +83,19 @@ export default defineConfig(
     }
   },
   {
+    files: ['server/src/**/*.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'database',
+          property: 'transaction',
+          message: 'It leaks its connection when BEGIN fails. Use runTransaction.'
+        }
+      ]
+    }
+  },
+  {
     files: ['**/*.cjs', 'mobile/*.js', 'test/phone/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' }
   },

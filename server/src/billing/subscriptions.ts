@@ -1,5 +1,6 @@
 import type { ReceiptResponse, StoreName } from '@keyhako/core'
 import { and, eq, gt, max, not } from 'drizzle-orm'
+import { runTransaction } from '../database/transaction'
 import { users } from '../auth/tables'
 import type { Database, Transaction } from '../database/connection'
 import { ApiError } from '../http/api-error'
@@ -74,7 +75,7 @@ function updateSubscription(
   fields: Partial<SubscriptionRow>,
   now: Date
 ): Promise<ReceiptResponse> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // The lock serializes updates to one user's subscriptions, so that the aggregate sees them all.
     await transaction.select().from(users).where(eq(users.id, userId)).for('no key update')
     await transaction

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { inArray } from 'drizzle-orm'
+import { runTransaction } from '../database/transaction'
 import type { Database } from '../database/connection'
 import { RANKING_FILE_FORMAT, SONG_FILE_FORMAT } from '../operator/file-formats'
 import { readRows, type FileFormat } from '../operator/read-rows'
@@ -25,7 +26,7 @@ export async function seedCatalog(database: Database): Promise<void> {
   // Checked without the lock, so that an operator's open transaction cannot block a restart.
   if (await isSeeded(database, songs, entries)) return
 
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await lockCatalog(transaction)
     const storedSongs = new Map((await readSongRecords(transaction)).map((song) => [song.id, song]))
     const periodRows = await transaction

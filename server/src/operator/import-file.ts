@@ -1,3 +1,4 @@
+import { runTransaction } from '../database/transaction'
 import { lockCatalog } from '../catalog/lock'
 import type { Database, Transaction } from '../database/connection'
 import { RANKING_FILE_FORMAT, SONG_FILE_FORMAT } from './file-formats'
@@ -63,7 +64,7 @@ function runImport<TableRecord>(
   { isDryRun }: ImportOptions,
   { createPlan, writeRecords }: ImportSteps<TableRecord>
 ): Promise<ImportResult> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockCatalog(transaction)
     const { changes, ...plan } = await createPlan(transaction)
     const problems = [...file.problems, ...plan.problems].sort(

@@ -7,6 +7,7 @@ import {
   type AiUsage
 } from '@keyhako/core'
 import { and, eq, lte } from 'drizzle-orm'
+import { runTransaction } from '../database/transaction'
 import { getAccountFields } from '../auth/accounts'
 import { lockUser } from '../auth/lock-user'
 import { users } from '../auth/tables'
@@ -33,7 +34,7 @@ export function reserveRefresh(
   now: Date,
   timeZone: string
 ): Promise<Reservation> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const user = await lockUser(transaction, userId)
     const isPremium = getAccountFields(user, now).premium
     const dailyLimit = getPlanLimits(isPremium).aiRefreshesPerDay
@@ -66,7 +67,7 @@ export function chargeReservation(
   reservation: Reservation,
   signal: AbortSignal
 ): Promise<AiUsage & { remaining: number }> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const user = await lockUser(transaction, reservation.userId)
     if (!(await deleteReservation(transaction, reservation))) {
       throw new Error('The reservation expired, and another request may have taken its refresh')
