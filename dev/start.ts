@@ -1,4 +1,4 @@
-import { createServer, mergeConfig, type Plugin } from 'vite'
+import { createLogger, createServer, mergeConfig, type Logger, type Plugin } from 'vite'
 import { runCommand } from '../server/src/run-command'
 import { httpSettingsSchema, parseSettings, portSchema } from '../server/src/settings'
 import { createApiProcess, type ApiProcess } from './api-process'
@@ -21,6 +21,18 @@ function createApiSwitch(api: ApiProcess): Plugin {
   }
 }
 
+/** Vite prints a stack trace for each request that it cannot forward to a stopped API. */
+function createQuietLogger(): Logger {
+  const logger = createLogger('warn')
+  return {
+    ...logger,
+    error: (message, options) =>
+      message.includes('http proxy error')
+        ? logger.warnOnce('The API is not answering, so the app is offline.')
+        : logger.error(message, options)
+  }
+}
+
 async function startDevelopment(): Promise<void> {
   const { HOST, PREVIEW_PORT } = parseSettings(settingsSchema, process.env)
   const api = createApiProcess()
@@ -28,8 +40,14 @@ async function startDevelopment(): Promise<void> {
   if (apiUrl === null) process.exit(1)
 
   const overrides = {
+    customLogger: createQuietLogger(),
     plugins: [createApiSwitch(api)],
-    server: { host: HOST, port: PREVIEW_PORT, strictPort: true }
+    server: {
+      host: HOST,
+      port: PREVIEW_PORT,
+      strictPort: true,
+      warmup: { clientFiles: ['./render-preview.tsx'] }
+    }
   }
   const preview = await createServer(mergeConfig(createPreviewConfig(apiUrl), overrides))
   await preview.listen().catch((error: Error) => {

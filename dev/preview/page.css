@@ -57,7 +57,7 @@ body {
     box-shadow: 0 0 0 1px rgb(255 240 214 / 20%);
   }
   #app,
-  body > div > div {
+  [role='dialog'] {
     border-radius: 36px;
     overflow: clip;
   }
