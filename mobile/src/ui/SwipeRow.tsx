@@ -1,10 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject
+} from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { Text } from './Text'
 import { addOpacity, colors, radii, spacing } from './tokens'
-import { IsInSwipeRowContext, Touchable } from './Touchable'
+import { SwipeRowContext, Touchable, type SwipeRowContextValue } from './Touchable'
 
 export interface SwipeAction {
   label: string
@@ -16,7 +23,7 @@ export interface SwipeAction {
 interface SwipeRowProps {
   /** A recycled row closes when this changes. */
   itemId: string
-  /** Each action must also be reachable by a tap, for keyboards and screen readers. */
+  /** Screen readers get these as custom actions. For keyboards, each must also be reachable by taps. */
   actions: readonly SwipeAction[]
   children: ReactNode
 }
@@ -27,17 +34,63 @@ const ACTION_GAP = 6
 /** A drag to the right never activates a closed row, which leaves it to iOS's back swipe. */
 const UNREACHABLE_DRAG_OFFSET = 10_000
 
+/** The one row that is open, in any list. A touch on another row closes it. */
+let openRowRef: RefObject<SwipeableMethods | null> | null = null
+
 /** Reveals actions on a swipe to the left. */
 export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null)
+  const shouldIgnorePressRef = useRef(false)
   const [openItemId, setOpenItemId] = useState<string | null>(null)
   const isOpen = openItemId === itemId
 
   useEffect(() => {
     if (openItemId === null || openItemId === itemId) return
+    // `reset` skips the animation, but only `close` disables the tap gesture that cancels presses.
+    swipeableRef.current?.close()
     swipeableRef.current?.reset()
-    setOpenItemId(null)
+    handleClose()
   }, [itemId, openItemId])
+
+  /** A tap on an open row only closes it. Returning false leaves the touch to the row's controls. */
+  function handleTouchStart(): boolean {
+    shouldIgnorePressRef.current = openRowRef === swipeableRef
+    closeOtherRow()
+    return false
+  }
+
+  function handleDragStart(): void {
+    shouldIgnorePressRef.current = true
+    setOpenItemId(itemId)
+  }
+
+  function handleWillOpen(): void {
+    handleDragStart()
+    closeOtherRow()
+    openRowRef = swipeableRef
+  }
+
+  function handleWillClose(): void {
+    if (openRowRef === swipeableRef) openRowRef = null
+  }
+
+  function handleClose(): void {
+    shouldIgnorePressRef.current = false
+    setOpenItemId(null)
+  }
+
+  function closeOtherRow(): void {
+    if (openRowRef !== swipeableRef) openRowRef?.current?.close()
+  }
+
+  const contextValue: SwipeRowContextValue = {
+    shouldIgnorePress: () => shouldIgnorePressRef.current,
+    actionProps: {
+      accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+      onAccessibilityAction: ({ nativeEvent }) =>
+        actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+    }
+  }
 
   function renderAction({ label, icon: Icon, color, onPress }: SwipeAction): ReactElement {
     return (
@@ -63,9 +116,11 @@ export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactEle
       overshootRight={false}
       rightThreshold={ACTION_WIDTH / 2}
       dragOffsetFromLeft={isOpen ? undefined : UNREACHABLE_DRAG_OFFSET}
-      onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}
-      onSwipeableWillOpen={() => setOpenItemId(itemId)}
-      onSwipeableClose={() => setOpenItemId(null)}
+      onSwipeableOpenStartDrag={handleDragStart}
+      onSwipeableCloseStartDrag={handleDragStart}
+      onSwipeableWillOpen={handleWillOpen}
+      onSwipeableWillClose={handleWillClose}
+      onSwipeableClose={handleClose}
       childrenContainerStyle={isOpen && styles.opaque}
       renderRightActions={() => (
         <View style={[styles.actions, { width: actions.length * (ACTION_WIDTH + ACTION_GAP) }]}>
@@ -73,7 +128,9 @@ export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactEle
         </View>
       )}
     >
-      <IsInSwipeRowContext value={true}>{children}</IsInSwipeRowContext>
+      <View onStartShouldSetResponderCapture={handleTouchStart}>
+        <SwipeRowContext value={contextValue}>{children}</SwipeRowContext>
+      </View>
     </Swipeable>
   )
 }

@@ -1,15 +1,21 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
 import {
-  Pressable as NativePressable,
+  Pressable,
   StyleSheet,
   type AccessibilityProps,
   type StyleProp,
   type ViewStyle
 } from 'react-native'
-import { Pressable as GesturePressable } from 'react-native-gesture-handler'
 
-/** True inside a swipeable row, where a press must be a Gesture Handler gesture to yield to the swipe. */
-export const IsInSwipeRowContext = createContext(false)
+/** What a SwipeRow tells the controls inside it. */
+export interface SwipeRowContextValue {
+  /** True if the current touch swipes the row or closes it. */
+  shouldIgnorePress(): boolean
+  /** Offers the row's swipe actions to screen readers. */
+  actionProps: Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>
+}
+
+export const SwipeRowContext = createContext<SwipeRowContextValue | null>(null)
 
 interface TouchableProps extends AccessibilityProps {
   onPress(): void
@@ -27,13 +33,16 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const Pressable = useContext(IsInSwipeRowContext) ? GesturePressable : NativePressable
+  const swipeRow = useContext(SwipeRowContext)
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (!swipeRow?.shouldIgnorePress()) onPress()
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...swipeRow?.actionProps}
       {...props}
     />
   )
