@@ -1,6 +1,6 @@
 import { HISTORY_ORDERS, SIGNATURE_ORDERS, type MoodTag } from '@keyhako/core'
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Chip } from '../ui/Chip'
@@ -8,6 +8,7 @@ import { OptionSheet } from '../ui/OptionSheet'
 import { SearchField } from '../ui/SearchField'
 import { Segments } from '../ui/Segments'
 import { spacing } from '../ui/tokens'
+import { useSheet } from '../ui/use-sheet'
 import type { ChangeView, HistoryView } from './use-history-view'
 
 interface HistoryControlsProps {
@@ -20,7 +21,7 @@ const SEGMENTS = ['all', 'signature'] as const
 
 export function HistoryControls({ view, tags, onChange }: HistoryControlsProps): ReactElement {
   const { t } = useTranslation()
-  const [isChoosingOrder, setIsChoosingOrder] = useState(false)
+  const orderSheet = useSheet()
   const orders = view.segment === 'all' ? HISTORY_ORDERS : SIGNATURE_ORDERS
   const order = orders.find((offeredOrder) => offeredOrder === view.order) ?? 'date'
   const orderName = t(`history.orders.${order}`)
@@ -51,7 +52,7 @@ export function HistoryControls({ view, tags, onChange }: HistoryControlsProps):
           color="accent"
           label={orderName}
           accessibilityLabel={t('history.sortLabel', { order: orderName })}
-          onPress={() => setIsChoosingOrder(true)}
+          onPress={orderSheet.openSheet}
         />
         {tags.map(({ id, name }) => (
           <Chip
@@ -62,13 +63,13 @@ export function HistoryControls({ view, tags, onChange }: HistoryControlsProps):
           />
         ))}
       </ScrollView>
-      {isChoosingOrder && (
+      {orderSheet.isOpen && (
         <OptionSheet
           title={t('history.sortTitle')}
           options={orders.map((value) => ({ value, label: t(`history.orders.${value}`) }))}
           value={order}
           onChange={(value) => onChange({ order: value })}
-          onClose={() => setIsChoosingOrder(false)}
+          onClose={orderSheet.closeSheet}
         />
       )}
     </>

@@ -30,6 +30,8 @@ export const history = {
     emptyTitle: 'No moods yet',
     emptyMessage: 'Add a mood such as upbeat when you log a song, and its list will appear here.',
     noSongs: 'No song has this mood. Choose it when you log or edit a performance.',
+    showAll: 'Show all {{total}} moods',
+    choose: 'Tap a mood to see its songs.',
     rename: 'Rename',
     renameTitle: 'Rename mood',
     name: 'Name',

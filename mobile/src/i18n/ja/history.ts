@@ -32,6 +32,8 @@ export const history: JapaneseStrings<typeof english> = {
     emptyTitle: '気分タグはまだありません',
     emptyMessage: '記録するときに「盛り上がる」などの気分タグを付けると、ここにリストができます。',
     noSongs: 'この気分タグの曲はありません。記録や編集のときに選べます。',
+    showAll: 'すべて表示（{{total}}件）',
+    choose: '気分タグをタップすると、曲が表示されます。',
     rename: '名前を変更',
     renameTitle: '気分タグの名前を変更',
     name: '名前',
