@@ -1,1 +1,3 @@
 export * from './plan-limits'
+export * from './premium-status'
+export * from './store-purchase'
