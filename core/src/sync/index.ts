@@ -1,1 +1,7 @@
-export {}
+export * from './duplicates'
+export * from './pull-plan'
+export * from './push-plan'
+export * from './retry-delay'
+export { syncMarkSchema, type RowRecord, type SyncContext } from './row-record'
+export * from './sign-in-plan'
+export { planWithdrawDeletions } from './tombstone-conflicts'

@@ -1,36 +1,27 @@
-import {
-  accountFieldsSchema,
-  signInResponseSchema,
-  type CodeRequest,
-  type SignInRequest
-} from '@keyhako/core'
 import type { Unsubscribe } from '../../app/services'
 import type { BaseStores } from '../base-stores'
+import { startSyncScheduler } from '../sync/sync-scheduler'
+import { openSyncStore, type SyncStore } from '../sync/sync-store'
+import { createDeletionActions, type DeletionActions } from './deletion'
 import { openSessionStore, type SessionStore } from './session-store'
+import { createSignInActions, type SignInActions } from './sign-in'
 
-export interface AccountStore extends Pick<SessionStore, 'state' | 'updateAccountFields'> {
-  requestCode(request: CodeRequest): Promise<void>
-  signIn(request: SignInRequest): Promise<void>
-  signOut(): Promise<void>
+export interface AccountStore
+  extends Pick<SessionStore, 'state' | 'updateAccountFields'>, SignInActions, DeletionActions {
+  sync: SyncStore
   startAutomaticSync(): Unsubscribe
 }
 
 export async function openAccountStore(stores: BaseStores): Promise<AccountStore> {
-  const { api } = stores
   const sessionStore = await openSessionStore(stores)
+  const sync = await openSyncStore(stores, sessionStore)
+  const deletionActions = createDeletionActions(stores, sessionStore, sync)
   return {
     state: sessionStore.state,
     updateAccountFields: sessionStore.updateAccountFields,
-    requestCode: (body) => api.sendCommand({ method: 'POST', path: '/auth/request-code', body }),
-    async signIn(body) {
-      const { token, profile } = await api.fetchJson(
-        { method: 'POST', path: '/auth/sign-in', body },
-        signInResponseSchema
-      )
-      const fields = accountFieldsSchema.parse(profile)
-      await sessionStore.startSession({ address: body.email ?? body.phone, fields }, token)
-    },
-    signOut: sessionStore.endSession,
-    startAutomaticSync: () => () => {}
+    ...createSignInActions(stores, sessionStore, deletionActions.erasePhoneData),
+    ...deletionActions,
+    sync,
+    startAutomaticSync: () => startSyncScheduler(stores, sessionStore, sync)
   }
 }

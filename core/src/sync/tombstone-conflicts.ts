@@ -1,0 +1,62 @@
+import { Library, isSongReferenced, type LibraryRow } from '../library'
+import { createSuccessor, markRow, type RowRecord, type SyncContext } from './row-record'
+
+// A tombstone has no text, so a deletion that wins can take a name that other rows still need.
+
+const OLDEST_TIMESTAMP = new Date(0).toISOString()
+
+/**
+ * Replaces the phone's rows with `serverRows`. Where a tombstone would erase a name that is still
+ * needed, the phone's live row is written over it instead.
+ */
+export function planAdoptRows(context: SyncContext, serverRows: LibraryRow[]): RowRecord[] {
+  let nextLibrary: Library | undefined
+  return serverRows.map((serverRow) => {
+    const { table, row } = serverRow
+    const record = context.getRecord(table, row.id)
+    const isNamedTable = table === 'customSongs' || table === 'moodTags'
+    if (isNamedTable && row.deleted && record && !record.row.deleted) {
+      nextLibrary ??= createLibrary([...context.listRecords(), ...serverRows])
+      const isNeeded = table === 'moodTags' ? isTagInMergeCycle : isSongTitleNeeded
+      if (isNeeded(nextLibrary, row.id)) return createSuccessor(record, row.updatedAt)
+    }
+    return markRow(serverRow, 'synced')
+  })
+}
+
+/**
+ * Withdraws this phone's unpushed deletions of custom songs that pulled rows reference. Backdated,
+ * each tombstone loses its push, and the response brings the live song back.
+ */
+export function planWithdrawDeletions(context: SyncContext): RowRecord[] {
+  return context.listUnsyncedRecords().flatMap(({ table, row }) => {
+    if (table !== 'customSongs' || !row.deleted || row.mergedInto) return []
+    if (!isSongReferenced(context.library, { kind: 'custom', id: row.id })) return []
+    return markRow({ table, row: { ...row, updatedAt: OLDEST_TIMESTAMP } }, 'pending')
+  })
+}
+
+function createLibrary(rows: readonly LibraryRow[]): Library {
+  const library = new Library()
+  library.applyRows(rows)
+  return library
+}
+
+function isSongTitleNeeded(library: Library, songId: string): boolean {
+  const songRef = library.resolveSongRef({ kind: 'custom', id: songId })
+  if (songRef.kind === 'catalog') return false
+  const song = library.getRow('customSongs', songRef.id)
+  if (song && !song.deleted) return false
+  // Resolving stops at a merged song only in a cycle.
+  return Boolean(song?.mergedInto) || isSongReferenced(library, songRef)
+}
+
+function isTagInMergeCycle(library: Library, tagId: string): boolean {
+  const visitedIds = new Set<string>()
+  let currentId: string | null | undefined = tagId
+  while (currentId && !visitedIds.has(currentId)) {
+    visitedIds.add(currentId)
+    currentId = library.getRow('moodTags', currentId)?.mergedInto
+  }
+  return currentId === tagId
+}
