@@ -1,6 +1,12 @@
 import { z } from 'zod'
 import type { Changes } from '../contract'
-import { PROFILE_ROW_ID, type Library, type LibraryRow, type TableName } from '../library'
+import {
+  PROFILE_ROW_ID,
+  removeDeletedText,
+  type Library,
+  type LibraryRow,
+  type TableName
+} from '../library'
 
 export const syncMarkSchema = z.object({
   syncStatus: z.enum(['pending', 'synced', 'refused']),
@@ -29,7 +35,7 @@ export function markRow({ table, row }: LibraryRow, syncStatus: 'pending' | 'syn
  */
 export function createSuccessor({ table, row }: LibraryRow, replacedUpdatedAt: string): RowRecord {
   const updatedAt = new Date(Date.parse(replacedUpdatedAt) + 1).toISOString()
-  return { table, row: { ...row, updatedAt }, syncStatus: 'pending' } as RowRecord
+  return markRow(removeDeletedText({ table, row: { ...row, updatedAt } } as LibraryRow), 'pending')
 }
 
 /** Positive if `first` is the newer version. */

@@ -2,6 +2,7 @@ import { profileSchema, type AccountProfile } from '../contract'
 import { PROFILE_ROW_ID } from '../library'
 import type { VocalRange } from '../notes'
 import {
+  compareVersions,
   createProfileRow,
   createSuccessor,
   markRow,
@@ -48,7 +49,9 @@ export function planKeepRange(
 ): RowRecord[] {
   const phoneRecord = context.getRecord('profile', PROFILE_ROW_ID)
   if (!range || !phoneRecord) return []
-  return range === 'phone'
-    ? [createSuccessor(phoneRecord, accountProfile.updatedAt)]
-    : [markRow(createProfileRow(profileSchema.parse(accountProfile)), 'pending')]
+  const accountRow = createProfileRow(profileSchema.parse(accountProfile))
+  if (range === 'account') return [markRow(accountRow, 'pending')]
+  return compareVersions(phoneRecord, accountRow) > 0
+    ? []
+    : [createSuccessor(phoneRecord, accountProfile.updatedAt)]
 }

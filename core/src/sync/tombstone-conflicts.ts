@@ -1,4 +1,12 @@
-import { Library, isSongReferenced, type LibraryRow } from '../library'
+import {
+  Library,
+  isCatalogSong,
+  isSongReferenced,
+  type LibraryRow,
+  type RowDraft,
+  type Song,
+  type WriteContext
+} from '../library'
 import { createSuccessor, markRow, type RowRecord, type SyncContext } from './row-record'
 
 // A tombstone has no text, so a deletion that wins can take a name that other rows still need.
@@ -34,6 +42,15 @@ export function planWithdrawDeletions(context: SyncContext): RowRecord[] {
     if (!isSongReferenced(context.library, { kind: 'custom', id: row.id })) return []
     return markRow({ table, row: { ...row, updatedAt: OLDEST_TIMESTAMP } }, 'pending')
   })
+}
+
+/** Restores the song that a form was opened with, if a pull has deleted it since. */
+export function planRestoreSong({ library }: WriteContext, song: Song | undefined): RowDraft[] {
+  if (!song || isCatalogSong(song)) return []
+  const currentSong = library.getRow('customSongs', song.id)
+  return currentSong?.deleted && !currentSong.mergedInto
+    ? [{ table: 'customSongs', row: song }]
+    : []
 }
 
 function createLibrary(rows: readonly LibraryRow[]): Library {

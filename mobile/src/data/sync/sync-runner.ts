@@ -116,6 +116,7 @@ export class SyncRunner {
       if (rowCount > 0) this.onProgress({ direction: 'push', rowCount })
       await this.pushBatch(batch)
       rowCount += batch.length
+      this.mayHaveDuplicates ||= batch.some(({ table }) => table !== 'performances')
     }
     this.batchSize = MAX_PUSH_ROWS
   }
