@@ -104,7 +104,7 @@ export const account: JapaneseStrings<typeof english> = {
     deletedRow: '削除したデータ',
     tables: {
       performances: '履歴（{{date}}）',
-      customSongs: 'カスタム曲',
+      customSongs: '自分で登録した曲',
       moodTags: '気分タグ',
       listEntries: 'マイリスト',
       setlistItems: 'セトリ',
