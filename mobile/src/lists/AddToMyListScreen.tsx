@@ -1,22 +1,22 @@
+import type { SongRef } from '@keyhako/core'
 import Plus from 'lucide-react-native/icons/plus'
 import { useDeferredValue, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ScreenProps } from '../app/routes'
 import { CatalogBanner } from '../common/CatalogBanner'
 import { SongSearchResults } from '../common/SongSearchResults'
-import { useListActions } from '../common/use-list-actions'
 import { useAppData } from '../data/hooks'
 import { Button } from '../ui/Button'
 import { Screen } from '../ui/Screen'
 import { SearchField } from '../ui/SearchField'
 import { StackHeader } from '../ui/StackHeader'
+import { AddableSongRow } from './add/AddableSongRow'
 import { SungSongs } from './add/SungSongs'
 
 /** Stays open after a song is added, so that several can be added in a row. */
 export function AddToMyListScreen({ navigation }: ScreenProps<'AddToMyList'>): ReactElement {
   const { t } = useTranslation()
   const { songFinder } = useAppData()
-  const { addToMyList } = useListActions()
   const [typedQuery, setQuery] = useState('')
   const query = useDeferredValue(typedQuery).trim()
 
@@ -50,8 +50,12 @@ export function AddToMyListScreen({ navigation }: ScreenProps<'AddToMyList'>): R
       {query === '' ? (
         <SungSongs />
       ) : (
-        <SongSearchResults query={query} onSelectSong={addToMyList} />
+        <SongSearchResults query={query} renderSong={renderSearchResult} />
       )}
     </Screen>
   )
+}
+
+function renderSearchResult(songRef: SongRef): ReactElement {
+  return <AddableSongRow songRef={songRef} rowKind="browse" />
 }

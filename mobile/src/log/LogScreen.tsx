@@ -4,6 +4,7 @@ import { useCallback, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TabProps } from '../app/routes'
 import { CatalogBanner } from '../common/CatalogBanner'
+import { KeyedSongRow } from '../common/KeyedSongRow'
 import { SongSearchResults } from '../common/SongSearchResults'
 import { useAppData } from '../data/hooks'
 import { Button } from '../ui/Button'
@@ -20,6 +21,16 @@ export function LogScreen({ navigation }: TabProps<'Log'>): ReactElement {
   const openLogForm = useCallback(
     (songRef: SongRef, key: SongKey | null) => navigation.navigate('LogForm', { songRef, key }),
     [navigation]
+  )
+  const renderSearchResult = useCallback(
+    (songRef: SongRef) => (
+      <KeyedSongRow
+        songRef={songRef}
+        rowKind="browse"
+        onPress={(key) => openLogForm(songRef, key)}
+      />
+    ),
+    [openLogForm]
   )
 
   return (
@@ -48,7 +59,7 @@ export function LogScreen({ navigation }: TabProps<'Log'>): ReactElement {
       {query === '' ? (
         <RecentSongs onSelectSong={openLogForm} />
       ) : (
-        <SongSearchResults query={query} onSelectSong={openLogForm} />
+        <SongSearchResults query={query} renderSong={renderSearchResult} />
       )}
     </Screen>
   )
