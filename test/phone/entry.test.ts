@@ -1,6 +1,5 @@
 import { renderRegisteredApp, requestedUrls } from './support/render-registered-app'
 import { screen, waitFor } from '@testing-library/react-native'
-import { Platform } from 'react-native'
 import { createPhoneServices } from '../../mobile/src/platform/phone-services'
 
 const WAIT_OPTIONS = { timeout: 60_000 }
