@@ -53,7 +53,7 @@ server.post<{ Body: { changes: { performances: Performance[] } } }>(
     }))
     const client = await pool.connect()
     await client.query('begin')
-    await client.query('select id from users where id = $1 for no key update', [userId])
+    await client.query('select from users where id = $1 for no key update', [userId])
     const { rowCount } = await client.query(
       `with cursor_start as (
        select greatest(statement_timestamp(), max(stored_at)) as stored_at

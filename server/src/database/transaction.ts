@@ -1,5 +1,9 @@
-import { drizzle } from 'drizzle-orm/node-postgres'
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
+import type { PoolClient } from 'pg'
 import type { Database, Transaction } from './connection'
+
+/** Each instance caches its column names, so it is kept for as long as its client. */
+const databasesByClient = new WeakMap<PoolClient, NodePgDatabase>()
 
 /**
  * Use this instead of `database.transaction`, which never releases its client when `begin` fails
@@ -11,7 +15,10 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect()
   try {
-    return await drizzle({ client, casing: 'snake_case' }).transaction(task)
+    const clientDatabase =
+      databasesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' })
+    databasesByClient.set(client, clientDatabase)
+    return await clientDatabase.transaction(task)
   } finally {
     client.release()
   }

@@ -1,7 +1,6 @@
 import type { PushRequest } from '@keyhako/core'
 import { and, eq, sql } from 'drizzle-orm'
 import { createUnauthorizedError } from '../auth/authenticate'
-import { users } from '../auth/tables'
 import type { Database, Transaction } from '../database/connection'
 import { runTransaction } from '../database/transaction'
 import { getRowKey, type CanonicalRow } from './canonical-rows'
@@ -17,7 +16,7 @@ export async function pushChanges(
 ): Promise<string> {
   const { rows, refused } = validatePush(changes)
   const winningRows = await runTransaction(database, async (transaction) => {
-    await lockUser(transaction, userId)
+    await acquirePushLock(transaction, userId)
     const storableRows = rows.filter((row) => !isEmptyProfile(row))
     const writtenKeys = await upsertNewerRows(transaction, userId, storableRows)
     const losingRows = rows.filter((row) => !writtenKeys.has(getRowKey(row)))
@@ -33,15 +32,14 @@ function isEmptyProfile({ content }: CanonicalRow): boolean {
 
 /**
  * Serializes one user's pushes until commit. Without it, a transaction with an earlier `stored_at`
- * could commit after a pull has moved its cursor past that time.
+ * could commit after a pull has moved its cursor past that time. It takes the same lock as
+ * `lockUser`, without building a query and mapping a row on the busiest write path.
  */
-async function lockUser(transaction: Transaction, userId: string): Promise<void> {
-  const [user] = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update')
-  if (!user) throw createUnauthorizedError()
+async function acquirePushLock(transaction: Transaction, userId: string): Promise<void> {
+  const { rowCount } = await transaction.execute(
+    sql`select from users where id = ${userId} for no key update`
+  )
+  if (rowCount === 0) throw createUnauthorizedError()
 }
 
 /** Returns the keys of the rows written. `stored_at` rises even if the clock is set back. */

@@ -12,6 +12,9 @@ import { createChangeReader } from './pull'
 import { pushChanges } from './push'
 import { registerPushBodyParser } from './push-body-parser'
 
+/** A smaller reply fits in TCP's initial window, so compressing it saves no round trip. */
+const MIN_COMPRESSED_PULL_BYTES = 8 * 1024
+
 export const registerSyncRoutes: RouteRegistrar = (server, services) => {
   server.register(async (scope: ApiServer) => {
     registerPushBodyParser(scope)
@@ -27,6 +30,7 @@ const registerPullAndPushRoutes: RouteRegistrar = (server, services) => {
     '/sync',
     {
       onRequest,
+      compress: { threshold: MIN_COMPRESSED_PULL_BYTES },
       schema: {
         summary: 'Pull the rows stored after a cursor',
         security: BEARER_SECURITY,

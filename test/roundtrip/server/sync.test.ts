@@ -210,3 +210,14 @@ describe('account isolation', () => {
     expect(JSON.stringify(replies)).not.toContain('private')
   })
 })
+
+describe('pull headers', () => {
+  test('a large page is compressed', async () => {
+    await client.pushChanges({ performances: createPerformances(100) })
+    expect((await client.requestPull('')).headers.get('content-encoding')).toBe('gzip')
+  })
+
+  test('no cache may store a page', async () => {
+    expect((await client.requestPull('')).headers.get('cache-control')).toBe('no-store')
+  })
+})
