@@ -43,3 +43,13 @@ test('check 3: A3–D5 for a C3–G4 voice is −7, with an octave hint', async 
   await expectText(page, '−7 fits your top note')
   await expectText(page, 'Or set +4 and sing an octave lower.')
 })
+
+test('check 4: with the microphone denied, Record explains and links to manual entry', async () => {
+  const page = await app.openFreshApp({ permissions: [] })
+
+  await tapButton(page, 'Record')
+
+  await expectText(page, 'Microphone is off. Enable it in settings or enter manually')
+  await tapButton(page, 'Enter manually')
+  await expectText(page, 'Manual range')
+})
