@@ -9,6 +9,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSessionEndNotice } from '../account/use-session-end-notice'
 import { DiscoverScreen } from '../discover/DiscoverScreen'
 import { HistoryScreen } from '../history/HistoryScreen'
 import { MyListScreen } from '../lists/MyListScreen'
@@ -31,6 +32,7 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  useSessionEndNotice()
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => {

@@ -5,12 +5,14 @@ import { startCatalogUpdates } from './catalog/catalog-updates'
 import { openSuggestionStore, type SuggestionStore } from './discover/suggestion-store'
 import { openAutoPickStore, type AutoPickStore } from './lists/auto-pick-store'
 import { openPremiumStore, type PremiumStore } from './premium/premium-store'
+import { openRangeOfferStore, type RangeOfferStore } from './progress/range-offer-store'
 
 export interface AppData extends BaseStores {
   account: AccountStore
   premium: PremiumStore
   suggestions: SuggestionStore
   autoPick: AutoPickStore
+  rangeOffers: RangeOfferStore
 }
 
 /** Loads every store from the phone's storage. It makes no network call. */
@@ -18,11 +20,12 @@ export async function openAppData(services: DataServices): Promise<AppData> {
   const stores = await openBaseStores(services)
   const account = await openAccountStore(stores)
   const premium = await openPremiumStore(stores, account)
-  const [suggestions, autoPick] = await Promise.all([
+  const [suggestions, autoPick, rangeOffers] = await Promise.all([
     openSuggestionStore(stores, account, premium),
-    openAutoPickStore(stores, premium)
+    openAutoPickStore(stores, premium),
+    openRangeOfferStore(stores)
   ])
-  return { ...stores, account, premium, suggestions, autoPick }
+  return { ...stores, account, premium, suggestions, autoPick, rangeOffers }
 }
 
 /** Starts the network work that runs for as long as the app does. */

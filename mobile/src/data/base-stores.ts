@@ -13,7 +13,7 @@ import {
   type PersonalValues
 } from './storage/persisted-value'
 
-/** The stores that the account, premium, suggestion and auto-pick stores are built on. */
+/** The stores that the features' own stores are built on. */
 export interface BaseStores {
   services: DataServices
   storage: LocalStorage

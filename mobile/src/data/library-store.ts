@@ -4,9 +4,10 @@ import {
   TABLE_NAMES,
   planUndo,
   stampDraft,
+  syncMarkSchema,
   type RowChange,
+  type RowRecord,
   type TableName,
-  type LibraryRow,
   type WritePlan
 } from '@keyhako/core'
 import { z } from 'zod'
@@ -16,15 +17,6 @@ import { PERSONAL_PREFIX, type LocalStorage } from './storage/local-storage'
 import { createSerialQueue } from './storage/serial-queue'
 
 export const ROW_PREFIX = `${PERSONAL_PREFIX}rows/`
-
-const syncMarkSchema = z.object({
-  syncStatus: z.enum(['pending', 'synced', 'refused']),
-  /** The server's code, while the status is 'refused'. */
-  refusalCode: z.string().optional()
-})
-
-/** A row and its sync mark are one stored value, so they cannot disagree. */
-export type RowRecord = LibraryRow & z.infer<typeof syncMarkSchema>
 
 export interface LibraryState {
   /** Mutated in place. Select values from it; its getters return stable references. */

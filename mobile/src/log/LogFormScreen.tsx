@@ -1,4 +1,10 @@
-import { isNewBestScore, planDeleteRow, planSavePerformance } from '@keyhako/core'
+import {
+  isNewBestScore,
+  planDeleteRow,
+  planRestoreSong,
+  planSavePerformance,
+  type WritePlan
+} from '@keyhako/core'
 import { useFormik } from 'formik'
 import Trash2 from 'lucide-react-native/icons/trash'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
@@ -7,7 +13,7 @@ import type { ScreenProps } from '../app/routes'
 import { useDiscardGuard } from '../common/use-discard-guard'
 import { useSave } from '../common/use-save'
 import { useSongName } from '../common/use-song-name'
-import { useAppData, useLibrary } from '../data/hooks'
+import { useAppData, useLibrary, useSong } from '../data/hooks'
 import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 import { Screen } from '../ui/Screen'
@@ -27,6 +33,8 @@ export function LogFormScreen({ navigation, route }: ScreenProps<'LogForm'>): Re
   const { services, preferences } = useAppData()
   const { saveRows } = useSave()
   const { title } = useSongName(songRef)
+  // A pull can delete a custom song while its form is open. Saving then restores it.
+  const [openedSong] = useState(useSong(songRef))
   const library = useLibrary((current) => current)
   const editedPerformance = useLibrary(() =>
     editedId ? library.getRow('performances', editedId) : undefined
@@ -62,7 +70,11 @@ export function LogFormScreen({ navigation, route }: ScreenProps<'LogForm'>): Re
     )
     const isNewBest = !editedPerformance && isNewBestScore(library, input)
     const message = isNewBest ? t('log.form.savedNewBest', { title }) : t('log.form.saved')
-    if (!(await saveRows((context) => planSavePerformance(context, input), message))) return
+    const plan: WritePlan = (context) => [
+      ...planRestoreSong(context, openedSong),
+      ...planSavePerformance(context, input)
+    ]
+    if (!(await saveRows(plan, message))) return
 
     hasSavedRef.current = true
     allowLeaving()
