@@ -1,4 +1,5 @@
 import { AudioManager, type SessionOptions } from 'react-native-audio-api'
+import { createSerialQueue } from '../../data/storage/serial-queue'
 
 type AudioUsage = 'capture' | 'playback'
 
@@ -26,14 +27,8 @@ const PLAYBACK_OPTIONS: SessionOptions = {
 
 export function createAudioSession(): AudioSession {
   const referenceCounts: Record<AudioUsage, number> = { capture: 0, playback: 0 }
-  let lastTask: Promise<unknown> = Promise.resolve()
-
   // Deactivation stops any running recorder, so it must not overlap the next start.
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = lastTask.then(task, task)
-    lastTask = result
-    return result
-  }
+  const enqueueTask = createSerialQueue()
 
   async function changeReferenceCount(usage: AudioUsage, delta: 1 | -1): Promise<void> {
     referenceCounts[usage] += delta
