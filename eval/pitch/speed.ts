@@ -50,3 +50,4 @@ console.log('CPU time for one second of 48 kHz audio, without a JIT')
 console.table(rows)
 const isGoalMet = rows.every(({ ratio }) => ratio >= MIN_SPEED_RATIO)
 console.log(`Goal of ${MIN_SPEED_RATIO} times pitchy's speed: ${isGoalMet ? 'met' : 'MISSED'}`)
+if (!isGoalMet) process.exitCode = 1

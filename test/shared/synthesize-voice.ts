@@ -7,7 +7,7 @@ const MAX_HARMONIC_HZ = 7000
 const WAVETABLE_LENGTH = 4096
 const FORMANT_BANDWIDTH_HZ = 110
 
-export const VOWEL_FORMANTS_HZ = {
+const VOWEL_FORMANTS_HZ = {
   a: [750, 1200, 2700],
   e: [480, 1900, 2600],
   i: [300, 2250, 3000],

@@ -18,21 +18,12 @@ export function createDecimator(
 ): Decimator {
   const frame = new Float64Array(FRAME_SAMPLE_COUNT)
   let frameLength = 0
-  // The input sample's position between the current output sample (0) and the next
-  // (`inputRateHz`). These units keep it an integer, so rounding errors do not accumulate.
-  let position = 0
-  let currentSum = 0
-  let currentWeight = 0
-  let nextSum = 0
-  let nextWeight = 0
+  // `position` runs from 0 at the current output sample to `inputRateHz` at the next. These units
+  // keep it an integer, so rounding errors do not accumulate.
+  let state = { position: 0, sum: 0, weight: 0, nextSum: 0, nextWeight: 0 }
 
-  function emitSample(): void {
-    frame[frameLength++] = currentSum / currentWeight
-    currentSum = nextSum
-    currentWeight = nextWeight
-    nextSum = 0
-    nextWeight = 0
-    position -= inputRateHz
+  function emitSample(sample: number): void {
+    frame[frameLength++] = sample
     if (frameLength === FRAME_SAMPLE_COUNT) {
       frameLength = 0
       onFrame(frame)
@@ -41,19 +32,30 @@ export function createDecimator(
 
   return {
     push(samples) {
+      // Without a JIT, local variables are much faster than captured ones.
+      let { position, sum, weight, nextSum, nextWeight } = state
       const sampleCount = samples.length
       for (let index = 0; index < sampleCount; index++) {
         const sample = samples[index]!
+        const distanceToNext = inputRateHz - position
         // NaN fails both comparisons, so every corrupt sample counts as zero.
         if (sample < MAX_SAMPLE_MAGNITUDE && sample > -MAX_SAMPLE_MAGNITUDE) {
-          currentSum += sample * (inputRateHz - position)
+          sum += sample * distanceToNext
           nextSum += sample * position
         }
-        currentWeight += inputRateHz - position
+        weight += distanceToNext
         nextWeight += position
         position += ANALYSIS_RATE_HZ
-        if (position >= inputRateHz) emitSample()
+        if (position >= inputRateHz) {
+          emitSample(sum / weight)
+          position -= inputRateHz
+          sum = nextSum
+          weight = nextWeight
+          nextSum = 0
+          nextWeight = 0
+        }
       }
+      state = { position, sum, weight, nextSum, nextWeight }
     }
   }
 }

@@ -1,7 +1,12 @@
 import { LAG_COUNT } from './difference-function'
 
-/** One side of a windowed-sinc kernel that gives the value halfway between two samples. */
-const MIDPOINT_WEIGHTS = [0.6105, -0.1447, 0.0405, -0.0063]
+const KERNEL_RADIUS = 7
+
+/** One side of a Lanczos kernel that gives the value halfway between two samples. */
+const MIDPOINT_WEIGHTS = Array.from(
+  { length: KERNEL_RADIUS },
+  (_, index) => computeSinc(index + 0.5) * computeSinc((index + 0.5) / KERNEL_RADIUS)
+)
 
 export interface PeriodCandidate {
   /** In samples, with a fractional part. */
@@ -16,7 +21,7 @@ export interface PeriodCandidate {
  */
 export function findPeriodCandidates(differences: Float64Array): PeriodCandidate[] {
   const candidates: PeriodCandidate[] = []
-  const endLag = LAG_COUNT - MIDPOINT_WEIGHTS.length
+  const endLag = LAG_COUNT - KERNEL_RADIUS
   let sum = 0
   for (let lag = 1; lag < endLag; lag++) {
     const value = differences[lag]!
@@ -64,4 +69,8 @@ function interpolateMidpoint(differences: Float64Array, lag: number): number {
       sum + weight * (differences[Math.abs(lag - distance)]! + differences[lag + 1 + distance]!),
     0
   )
+}
+
+function computeSinc(position: number): number {
+  return Math.sin(Math.PI * position) / (Math.PI * position)
 }

@@ -2,7 +2,8 @@ import { ANALYSIS_RATE_HZ, convertDecibelsToPower } from './analysis-format'
 import { createDifferenceFunction, getSignalPower } from './difference-function'
 import { createHighPassFilter, createLowPassFilter } from './filters'
 import { createNoiseFloor } from './noise-floor'
-import { estimatePitch, type PitchEstimate } from './pitch-estimator'
+import { estimatePitch } from './pitch-estimator'
+import { createToneGate } from './tone-gate'
 
 /** Just below C2. It removes DC offset and handling rumble. */
 const HIGH_PASS_HZ = 55
@@ -16,8 +17,7 @@ const MIN_AUDIBLE_POWER = convertDecibelsToPower(-80)
 /** Unpitched sound below this level is the background of a quiet room. */
 const MIN_NOISE_POWER = convertDecibelsToPower(-50)
 
-/** Between the two limits a sound has a pitch but is too rough for a sung note, as a motor is. */
-const MAX_TONE_APERIODICITY = 0.3
+/** Up to this limit a sound has a pitch, even if it is too rough for a sung note. */
 const MAX_PITCH_APERIODICITY = 0.5
 
 export type Sound =
@@ -35,6 +35,7 @@ export function createVoiceDetector(): VoiceDetector {
   const lowPass = createLowPassFilter(LOW_PASS_HZ, ANALYSIS_RATE_HZ)
   const differenceFunction = createDifferenceFunction()
   const noiseFloor = createNoiseFloor()
+  const toneGate = createToneGate()
 
   return {
     analyzeFrame(frame) {
@@ -46,24 +47,17 @@ export function createVoiceDetector(): VoiceDetector {
       if (power < MIN_AUDIBLE_POWER) return { type: 'silence', hz: null }
 
       const roomPower = noiseFloor.getPower()
-      if (power < roomPower * MIN_VOICE_TO_ROOM_RATIO) {
-        return classifySound(estimatePitch(differences, 0), power, 'quietTone')
+      const isAboveRoom = power >= roomPower * MIN_VOICE_TO_ROOM_RATIO
+      const pitch = isAboveRoom
+        ? estimatePitch(noiseFloor.subtractRoom(differences), roomPower / power)
+        : estimatePitch(differences, 0)
+      const isTone = toneGate.addFrame(pitch?.aperiodicity ?? 1)
+      if (pitch && isTone) return { type: isAboveRoom ? 'voice' : 'quietTone', hz: pitch.hz }
+      return {
+        type: power < MIN_NOISE_POWER ? 'silence' : 'noise',
+        hz: pitch && pitch.aperiodicity <= MAX_PITCH_APERIODICITY ? pitch.hz : null
       }
-      const pitch = estimatePitch(noiseFloor.subtractRoom(differences), roomPower / power)
-      return classifySound(pitch, power, 'voice')
     },
     isCalibrated: noiseFloor.isCalibrated
-  }
-}
-
-function classifySound(
-  pitch: PitchEstimate | null,
-  power: number,
-  toneType: 'voice' | 'quietTone'
-): Sound {
-  if (pitch && pitch.aperiodicity <= MAX_TONE_APERIODICITY) return { type: toneType, hz: pitch.hz }
-  return {
-    type: power < MIN_NOISE_POWER ? 'silence' : 'noise',
-    hz: pitch && pitch.aperiodicity <= MAX_PITCH_APERIODICITY ? pitch.hz : null
   }
 }
