@@ -5,7 +5,7 @@ import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { PerformanceList } from './PerformanceList'
 import { SignatureList } from './SignatureList'
-import type { HistorySnapshot } from './use-history-snapshot'
+import type { HistorySnapshot } from '../common/use-history-snapshot'
 import type { ChangeView, HistoryView } from './use-history-view'
 import { usePerformanceFilter } from './use-performance-filter'
 
@@ -41,7 +41,11 @@ export const HistoryResults = memo(function HistoryResults({
     )
   }
   return view.segment === 'all' ? (
-    <PerformanceList {...listProps} performances={snapshot.performances} />
+    <PerformanceList
+      {...listProps}
+      performances={snapshot.performances}
+      targetRow={view.targetId ? snapshot.library.getRow('performances', view.targetId) : undefined}
+    />
   ) : (
     <SignatureList {...listProps} histories={snapshot.histories} />
   )

@@ -1,4 +1,3 @@
-import ChartLine from 'lucide-react-native/icons/chart-line'
 import MicVocal from 'lucide-react-native/icons/mic-vocal'
 import Search from 'lucide-react-native/icons/search'
 import Tags from 'lucide-react-native/icons/tags'
@@ -14,7 +13,8 @@ import { ScrollContent } from '../ui/ScrollContent'
 import { TabHeader } from '../ui/TabHeader'
 import { HistoryControls } from './HistoryControls'
 import { HistoryResults } from './HistoryResults'
-import { useHistorySnapshot } from './use-history-snapshot'
+import { ProgressButton } from './ProgressButton'
+import { useHistorySnapshot } from '../common/use-history-snapshot'
 import { useHistoryView } from './use-history-view'
 
 export function HistoryScreen({ navigation, route }: TabProps<'History'>): ReactElement {
@@ -38,11 +38,7 @@ export function HistoryScreen({ navigation, route }: TabProps<'History'>): React
                 onPress={() => changeView({ query: isSearching ? null : '' })}
               />
             )}
-            <IconButton
-              icon={ChartLine}
-              label={t('progress.title')}
-              onPress={() => navigation.navigate('Progress')}
-            />
+            <ProgressButton onPress={() => navigation.navigate('Progress')} />
             <IconButton
               icon={Tags}
               label={t('history.moods.title')}

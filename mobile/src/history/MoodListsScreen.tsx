@@ -15,7 +15,7 @@ import { Text } from '../ui/Text'
 import { spacing } from '../ui/tokens'
 import { MoodCloud } from './MoodCloud'
 import { MoodHeading } from './MoodHeading'
-import { useHistorySnapshot } from './use-history-snapshot'
+import { useHistorySnapshot } from '../common/use-history-snapshot'
 
 export function MoodListsScreen({ navigation }: ScreenProps<'MoodLists'>): ReactElement {
   const { t } = useTranslation()

@@ -8,10 +8,13 @@ import type { ResultListProps } from './result-list-props'
 
 interface PerformanceListProps extends ResultListProps {
   performances: readonly Performance[]
+  /** The row to scroll to when `scrollResetKey` changes. */
+  targetRow: Performance | undefined
 }
 
 export function PerformanceList({
   performances,
+  targetRow,
   order,
   filter,
   scrollResetKey,
@@ -28,6 +31,7 @@ export function PerformanceList({
     <List
       data={rows}
       scrollResetKey={scrollResetKey}
+      scrollResetItem={targetRow}
       keyExtractor={(performance) => performance.id}
       renderItem={({ item, index }) => (
         <>

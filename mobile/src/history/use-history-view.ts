@@ -7,6 +7,8 @@ export interface HistoryView {
   tagId: string | null
   /** Null while the search field is closed. */
   query: string | null
+  /** The performance to scroll to. Any change of the view clears it. */
+  targetId?: string
 }
 
 export type ChangeView = (change: Partial<HistoryView>) => void
@@ -19,10 +21,10 @@ export function useHistoryView(savedPerformanceId: string | undefined): [History
   const [shownPerformanceId, setShownPerformanceId] = useState(savedPerformanceId)
   if (savedPerformanceId !== undefined && savedPerformanceId !== shownPerformanceId) {
     setShownPerformanceId(savedPerformanceId)
-    setView(DEFAULT_VIEW)
+    setView({ ...DEFAULT_VIEW, targetId: savedPerformanceId })
   }
   const changeView = useCallback<ChangeView>(
-    (change) => setView((current) => ({ ...current, ...change })),
+    (change) => setView((current) => ({ ...current, ...change, targetId: undefined })),
     []
   )
   return [view, changeView]

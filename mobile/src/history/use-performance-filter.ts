@@ -1,6 +1,6 @@
 import { createHistorySearch, createMoodFilter, type PerformanceFilter } from '@keyhako/core'
 import { useMemo } from 'react'
-import type { HistorySnapshot } from './use-history-snapshot'
+import type { HistorySnapshot } from '../common/use-history-snapshot'
 import type { HistoryView } from './use-history-view'
 
 /** The view's mood and search as one filter, or null if it has neither. */
