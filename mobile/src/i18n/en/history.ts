@@ -40,6 +40,6 @@ export const history = {
     mergeNotice: 'You already have “{{name}}”. The two moods will become one.',
     renamed: 'Renamed to “{{name}}”',
     merged: 'Merged into “{{name}}”',
-    deleted: 'Deleted “{{name}}”. Its songs are kept'
+    deleted: 'Mood “{{name}}” deleted'
   }
 } as const

@@ -42,6 +42,6 @@ export const history: JapaneseStrings<typeof english> = {
     mergeNotice: '「{{name}}」はすでにあります。2つの気分タグを1つにまとめます。',
     renamed: '「{{name}}」に変更しました',
     merged: '「{{name}}」にまとめました',
-    deleted: '「{{name}}」を削除しました。曲は残ります'
+    deleted: '気分タグ「{{name}}」を削除しました'
   }
 }
