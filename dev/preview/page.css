@@ -43,6 +43,12 @@ body {
   background: #12100d;
 }
 
+/* A covered screen keeps its layout, as on a phone. At zero height a list would mount all its rows. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* In a wide window the body is the phone. Its transform keeps sheets, which are fixed, inside it. */
 @media (min-width: 600px) {
   html {
