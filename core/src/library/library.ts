@@ -1,7 +1,7 @@
 import type { CustomSong, ListEntry, MoodTag, Performance, SetlistItem, SongRef } from '../contract'
 import type { VocalRange } from '../notes'
 import { PerformanceIndex } from './performance-index'
-import { RowTable, compareByCreation, compareByPosition } from './row-table'
+import { RowTable, compareByCreation, compareByPosition, compareBySession } from './row-table'
 import type { SongHistory } from './song-history'
 import type { RowOf, TableName, LibraryRow } from './tables'
 
@@ -21,7 +21,7 @@ export class Library {
     moodTags: new RowTable<MoodTag>(compareByCreation),
     performances: new RowTable(),
     listEntries: new RowTable<ListEntry>(compareByPosition),
-    setlistItems: new RowTable<SetlistItem>(compareByPosition),
+    setlistItems: new RowTable<SetlistItem>(compareBySession),
     profile: new RowTable()
   }
   private performanceIndex: PerformanceIndex | null = null
@@ -72,7 +72,7 @@ export class Library {
     return this.entriesBySongId.get(this.resolveSongRef(songRef).id)
   }
 
-  /** The items of every session, in order of position. */
+  /** The items of every session, in order of session date and then position. */
   listSetlistItems(): readonly SetlistItem[] {
     return this.tables.setlistItems.listLiveRows()
   }
@@ -131,10 +131,20 @@ export class Library {
       this.performanceIndex = null
       this.entriesBySongId = null
     } else if (table === 'listEntries') {
-      this.entriesBySongId = null
+      this.updateEntryIndex(row)
     } else if (table === 'profile') {
       const { rangeLow: low, rangeHigh: high, falsettoHigh } = row
       this.vocalRange = low === null || high === null ? null : { low, high, falsettoHigh }
+    }
+  }
+
+  /** An edit or a move replaces the entry in place. Any other change discards the index. */
+  private updateEntryIndex(entry: ListEntry): void {
+    const songId = this.resolveSongRef(entry.songRef).id
+    if (!entry.deleted && this.entriesBySongId?.get(songId)?.id === entry.id) {
+      this.entriesBySongId.set(songId, entry)
+    } else {
+      this.entriesBySongId = null
     }
   }
 

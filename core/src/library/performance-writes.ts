@@ -3,6 +3,7 @@ import type { Performance } from '../contract'
 import type { Library } from './library'
 import type { WriteContext } from './row-writes'
 import { formatTimestamp, getSessionDate } from './session-day'
+import { listSessionItems } from './session-items'
 import type { RowDraft } from './tables'
 import { deduplicateNames, findTagByName } from './tag-names'
 
@@ -59,11 +60,7 @@ function planSetlistTick(
   { songRef, sungAt }: PerformanceInput
 ): RowDraft[] {
   const sessionDate = getSessionDate(constructFrom(now, sungAt))
-  return library
-    .listSetlistItems()
-    .filter(
-      (item) =>
-        item.sessionDate === sessionDate && !item.sung && library.isSameSong(item.songRef, songRef)
-    )
+  return listSessionItems(library, sessionDate)
+    .filter((item) => !item.sung && library.isSameSong(item.songRef, songRef))
     .map((item) => ({ table: 'setlistItems', row: { ...item, sung: true } }))
 }

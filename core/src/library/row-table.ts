@@ -1,4 +1,6 @@
+import type { SetlistItem } from '../contract'
 import { compareStrings } from '../text'
+import { SortedList } from './sorted-list'
 
 interface Row {
   id: string
@@ -8,7 +10,8 @@ interface Row {
 /** The rows of one table by id, tombstones included. */
 export class RowTable<TRow extends Row> {
   private readonly rowsById = new Map<string, TRow>()
-  private liveRows: readonly TRow[] | null = null
+  /** Built at the first read, and then updated row by row. */
+  private sortedRows: SortedList<TRow> | null = null
 
   constructor(private readonly compareRows?: (first: TRow, second: TRow) => number) {}
 
@@ -17,17 +20,20 @@ export class RowTable<TRow extends Row> {
   }
 
   setRow(row: TRow): void {
+    const previousRow = this.rowsById.get(row.id)
+    if (previousRow && !previousRow.deleted) this.sortedRows?.removeItem(previousRow)
+    if (!row.deleted) this.sortedRows?.insertItem(row)
     this.rowsById.set(row.id, row)
-    this.liveRows = null
   }
 
-  /** Returns the same array until the table changes. */
+  /** A table with `compareRows` returns the same array until it changes. */
   listLiveRows(): readonly TRow[] {
-    if (this.liveRows === null) {
+    if (this.sortedRows === null) {
       const rows = Array.from(this.rowsById.values()).filter((row) => !row.deleted)
-      this.liveRows = this.compareRows ? rows.sort(this.compareRows) : rows
+      if (!this.compareRows) return rows
+      this.sortedRows = new SortedList(rows, this.compareRows)
     }
-    return this.liveRows
+    return this.sortedRows.getSnapshot()
   }
 }
 
@@ -38,6 +44,10 @@ export function compareByPosition<TRow extends Row & { position: number }>(
   second: TRow
 ): number {
   return first.position - second.position || compareStrings(first.id, second.id)
+}
+
+export function compareBySession(first: SetlistItem, second: SetlistItem): number {
+  return compareStrings(first.sessionDate, second.sessionDate) || compareByPosition(first, second)
 }
 
 export function compareByCreation<TRow extends Row & { createdAt: string }>(

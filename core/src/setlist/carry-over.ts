@@ -1,22 +1,18 @@
 import type { SetlistItem } from '../contract'
 import {
   draftDeletion,
+  findPreviousSessionDate,
   getSessionDate,
+  listSessionItems,
   type Library,
   type RowDraft,
   type WriteContext
 } from '../library'
 import { POSITION_GAP, getNextPosition } from './positions'
-import { listSessionItems } from './session'
 
 /** The unsung rows of the latest session before `sessionDate`, without the songs listed again since. */
 export function listCarryOverItems(library: Library, sessionDate: string): SetlistItem[] {
-  const previousDate = library
-    .listSetlistItems()
-    .map((item) => item.sessionDate)
-    .filter((date) => date < sessionDate)
-    .sort()
-    .at(-1)
+  const previousDate = findPreviousSessionDate(library, sessionDate)
   if (previousDate === undefined) return []
 
   const getSongId = (item: SetlistItem): string => library.resolveSongRef(item.songRef).id

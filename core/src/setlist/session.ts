@@ -1,10 +1,12 @@
 import { addDays } from 'date-fns/addDays'
 import type { Performance, SetlistItem, SongRef } from '../contract'
-import { formatTimestamp, getSessionDate, getSessionStart, type Library } from '../library'
-
-export function listSessionItems(library: Library, sessionDate: string): SetlistItem[] {
-  return library.listSetlistItems().filter((item) => item.sessionDate === sessionDate)
-}
+import {
+  formatTimestamp,
+  getSessionDate,
+  getSessionStart,
+  listSessionItems,
+  type Library
+} from '../library'
 
 export function findSessionItem(
   library: Library,

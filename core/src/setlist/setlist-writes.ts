@@ -1,8 +1,13 @@
 import type { SetlistItem, SongRef } from '../contract'
 import { createPlannedKeyFields, getPlannedKey, type SongKey } from '../key'
-import { draftDeletion, getSessionDate, type RowDraft, type WriteContext } from '../library'
+import {
+  draftDeletion,
+  getSessionDate,
+  listSessionItems,
+  type RowDraft,
+  type WriteContext
+} from '../library'
 import { POSITION_GAP, getNextPosition, repositionRows } from './positions'
-import { listSessionItems } from './session'
 
 export type SetlistItemEdit = Partial<Pick<SetlistItem, 'plannedKey' | 'plannedOctave' | 'sung'>>
 
