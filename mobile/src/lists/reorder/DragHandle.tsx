@@ -14,7 +14,8 @@ const ACTIVATION_DISTANCE = 5
 /** A drag moves the row. A press opens buttons that do the same, for keyboards and screen readers. */
 export function DragHandle({ itemId, title }: { itemId: string; title: string }): ReactElement {
   const { t } = useTranslation()
-  const { dragDistance, startDrag, dropRow, cancelDrag, openMoveSheet } = useReorderControls()
+  const { dragDistance, isDragging, startDrag, dropRow, cancelDrag, openMoveSheet } =
+    useReorderControls()
   // The handle scrolls with the list, so the distance is measured in window coordinates.
   const touchStartY = useSharedValue(0)
 
@@ -29,6 +30,11 @@ export function DragHandle({ itemId, title }: { itemId: string; title: string })
     onDeactivate: (event) => scheduleOnRN(event.canceled ? cancelDrag : dropRow)
   })
 
+  function handlePress(): void {
+    // Releasing a mouse button after a drag also counts as a press.
+    if (!isDragging()) openMoveSheet(itemId)
+  }
+
   return (
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false} style={styles.handle}>
@@ -36,7 +42,7 @@ export function DragHandle({ itemId, title }: { itemId: string; title: string })
           icon={GripVertical}
           color="textSecondary"
           label={t('lists.move.handle', { title })}
-          onPress={() => openMoveSheet(itemId)}
+          onPress={handlePress}
         />
       </View>
     </GestureDetector>

@@ -1,19 +1,25 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated'
 import { colors, radii, spacing } from '../../ui/tokens'
+import type { RowDrag } from './drag-controller'
 import { useReorderControls } from './reorder-context'
 
-/** A copy of the dragged row, drawn over the list, because the list recycles the original as it scrolls. */
-export function DraggedRow({
-  startTop,
-  children
-}: {
-  startTop: number
+interface DraggedRowProps {
+  drag: RowDrag<unknown>
   children: ReactNode
-}): ReactElement {
+}
+
+/** A copy of the dragged row, drawn over the list, because the list recycles the original as it scrolls. */
+export function DraggedRow({ drag, children }: DraggedRowProps): ReactElement {
+  const { startTop, rowHeight, viewportHeight } = drag
   const { dragDistance } = useReorderControls()
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }))
+  // The row stays in view when the finger leaves the list.
+  const minDistance = Math.min(0, -startTop)
+  const maxDistance = Math.max(0, viewportHeight - rowHeight - startTop)
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: clamp(dragDistance.get(), minDistance, maxDistance) }]
+  }))
   return (
     <Animated.View aria-hidden style={[styles.row, { top: startTop }, dragStyle]}>
       {children}

@@ -63,7 +63,7 @@ export function ReorderableList<Item extends { id: string; songRef: SongRef }>({
           ListEmptyComponent={emptyState}
           contentContainerStyle={styles.content}
         />
-        {drag && <DraggedRow startTop={drag.startTop}>{renderRow(drag.item)}</DraggedRow>}
+        {drag && <DraggedRow drag={drag}>{renderRow(drag.item)}</DraggedRow>}
       </View>
       {sheetItem && (
         <MoveSheet
@@ -80,5 +80,5 @@ export function ReorderableList<Item extends { id: string; songRef: SongRef }>({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs }
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs }
 })

@@ -12,11 +12,14 @@ export interface RowDrag<Item> extends RowMove {
   /** The rows when the drag began. The list shows them until the drop is saved, even if a sync arrives. */
   items: readonly Item[]
   startTop: number
+  viewportHeight: number
 }
 
 export interface DragController {
   /** How far the finger has moved down. The handle's gesture writes it on the UI thread. */
   dragDistance: SharedValue<number>
+  /** True from the start of a drag until its drop is saved. */
+  isDragging(): boolean
   startDrag(itemId: string): void
   dropRow(): Promise<void>
   cancelDrag(): void
@@ -36,10 +39,13 @@ export function createDragController<Item extends { id: string }>({
   onMove
 }: DragControllerOptions<Item>): DragController {
   let active: { drag: RowDrag<Item>; tracker: DragTracker } | null = null
+  let isDropping = false
+  const isDragging = (): boolean => active !== null || isDropping
 
   function updateTargetIndex(): void {
-    const targetIndex = active?.tracker.getTargetIndex(dragDistance.get())
-    if (!active || targetIndex === undefined || targetIndex === active.drag.targetIndex) return
+    if (!active) return
+    const targetIndex = active.tracker.getTargetIndex(dragDistance.get())
+    if (targetIndex === active.drag.targetIndex) return
     active.drag = { ...active.drag, targetIndex }
     onDragChange(active.drag)
   }
@@ -59,11 +65,12 @@ export function createDragController<Item extends { id: string }>({
     const sourceIndex = items.findIndex(({ id }) => id === itemId)
     const item = items[sourceIndex]
     const layout = item && list?.getLayout(sourceIndex)
-    if (!list || !layout || active) return
+    if (!list || !layout || isDragging()) return
 
     const tracker = createDragTracker(list, items.length, sourceIndex, layout)
+    const { startTop, viewportHeight } = tracker
     const move = { sourceIndex, targetIndex: sourceIndex, rowHeight: layout.height }
-    active = { tracker, drag: { ...move, item, items, startTop: tracker.startTop } }
+    active = { tracker, drag: { ...move, item, items, startTop, viewportHeight } }
     onDragChange(active.drag)
     scheduleFrame(tracker)
   }
@@ -73,12 +80,13 @@ export function createDragController<Item extends { id: string }>({
     if (!active) return
     const { drag, tracker } = active
     active = null
+    isDropping = true
     await Promise.all([
       slideRow(dragDistance, tracker.getDropDistance(drag.targetIndex)),
       onMove(drag.item.id, drag.targetIndex)
     ])
-    // Another drag may have begun during the slide.
-    if (!active) onDragChange(null)
+    isDropping = false
+    onDragChange(null)
   }
 
   function cancelDrag(): void {
@@ -86,7 +94,7 @@ export function createDragController<Item extends { id: string }>({
     onDragChange(null)
   }
 
-  return { dragDistance, startDrag, dropRow, cancelDrag }
+  return { dragDistance, isDragging, startDrag, dropRow, cancelDrag }
 }
 
 function slideRow(dragDistance: SharedValue<number>, targetDistance: number): Promise<void> {

@@ -5,6 +5,7 @@ import { findTargetIndex, getAutoScrollVelocity, type RowLayout } from './drag-g
 export interface DragTracker {
   /** The top of the row in the viewport when the drag began. */
   startTop: number
+  viewportHeight: number
   scrollAtEdge(dragDistance: number, elapsedMs: number): void
   getTargetIndex(dragDistance: number): number
   /** The drag distance at which the row covers the gap at `targetIndex`. */
@@ -34,6 +35,7 @@ export function createDragTracker<Item>(
 
   return {
     startTop,
+    viewportHeight,
     scrollAtEdge(dragDistance, elapsedMs) {
       const rowCenter = startTop + dragDistance + rowHeight / 2
       const velocity = getAutoScrollVelocity(rowCenter, dragDistance, viewportHeight)
