@@ -1,4 +1,5 @@
 import type { SetlistItem } from '../contract'
+import { createPlannedKeyFields, getPlannedKey } from '../key'
 import {
   draftDeletion,
   findPreviousSessionDate,
@@ -31,10 +32,13 @@ export function planCarryOver(context: WriteContext): RowDraft[] {
   const { library, now } = context
   const sessionDate = getSessionDate(now)
   const firstPosition = getNextPosition(listSessionItems(library, sessionDate))
-  const moves = listCarryOverItems(library, sessionDate).map((item, index): RowDraft => ({
-    table: 'setlistItems',
-    row: { ...item, sessionDate, position: firstPosition + index * POSITION_GAP }
-  }))
+  const moves = listCarryOverItems(library, sessionDate).map((item, index): RowDraft => {
+    // The row's own key was for that day, and My List may have changed since.
+    const entry = library.findListEntry(item.songRef)
+    const keyFields = createPlannedKeyFields((entry && getPlannedKey(entry)) ?? getPlannedKey(item))
+    const position = firstPosition + index * POSITION_GAP
+    return { table: 'setlistItems', row: { ...item, ...keyFields, sessionDate, position } }
+  })
   const movedIds = new Set(moves.map(({ row }) => row.id))
   return [...moves, ...planDeclineCarryOver(context).filter(({ row }) => !movedIds.has(row.id))]
 }
