@@ -5,13 +5,13 @@ import { memo, useCallback, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { KeyedSongRow } from '../common/KeyedSongRow'
+import { RangeInvitation } from '../common/RangeInvitation'
 import { useLibrary } from '../data/hooks'
 import { EmptyState } from '../ui/EmptyState'
 import { List } from '../ui/List'
 import { SectionLabel } from '../ui/SectionLabel'
 import { spacing } from '../ui/tokens'
 import { NextSetlistSong } from './NextSetlistSong'
-import { RangeInvitation } from './RangeInvitation'
 
 interface RecentSongsProps {
   onSelectSong(songRef: SongRef, key: SongKey | null): void

@@ -1,10 +1,10 @@
 import Piano from 'lucide-react-native/icons/piano'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { RangeSetupSheet } from '../common/RangeSetupSheet'
 import { useVocalRange } from '../data/hooks'
 import { Banner } from '../ui/Banner'
 import { useSheet } from '../ui/use-sheet'
+import { RangeSetupSheet } from './RangeSetupSheet'
 
 /** Shown until the singer has a range. */
 export function RangeInvitation(): ReactElement | null {
