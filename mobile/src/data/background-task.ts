@@ -1,7 +1,5 @@
+import { getRetryDelayMs } from '@keyhako/core'
 import type { DataServices } from '../app/services'
-
-const FIRST_RETRY_DELAY_MS = 5_000
-const MAX_RETRY_DELAY_MS = 300_000
 
 export interface BackgroundTask {
   /** Runs the task now, and resets the retry delay. */
@@ -11,21 +9,21 @@ export interface BackgroundTask {
 
 /** Runs `task` now, in the foreground, on reconnect, and with backoff while it asks for a retry. */
 export function startBackgroundTask(
-  { device, clock }: DataServices,
+  { device, clock, getRandomNumber }: DataServices,
   task: () => Promise<'done' | 'retry'>
 ): BackgroundTask {
   let cancelRetry: (() => void) | undefined
   let isStopped = false
 
-  async function runTask(retryDelayMs: number): Promise<void> {
+  async function runTask(attemptNumber: number): Promise<void> {
     const result = await task()
     cancelRetry?.()
     if (result === 'done' || isStopped) return
-    const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS)
-    cancelRetry = clock.startTimer(retryDelayMs, () => void runTask(nextDelayMs))
+    const delayMs = getRetryDelayMs(attemptNumber, getRandomNumber())
+    cancelRetry = clock.startTimer(delayMs, () => void runTask(attemptNumber + 1))
   }
 
-  const restartTask = (): void => void runTask(FIRST_RETRY_DELAY_MS)
+  const restartTask = (): void => void runTask(1)
   const removeReconnectListener = device.addReconnectListener(restartTask)
   const removeForegroundListener = device.addForegroundListener((isForeground) => {
     if (isForeground) restartTask()
