@@ -1,1 +1,5 @@
-export {}
+export * from './artist-search'
+export * from './fit-index'
+export * from './fitting-songs'
+export * from './suggested-songs'
+export * from './suggestion-request'
