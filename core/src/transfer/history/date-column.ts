@@ -33,6 +33,26 @@ export function detectDateFormat(cells: readonly string[]): DateColumnFormat {
   return { dateOrders, ambiguousDate: ambiguousDate ?? null }
 }
 
+export interface DateQuestion {
+  /** As the file spells it. */
+  dateText: string
+  /** What `dateText` means in each possible order, as YYYY-MM-DD. */
+  readings: { order: DateOrder; date: string }[]
+}
+
+/** Null when the column's own dates settle the order. */
+export function getDateQuestion({
+  ambiguousDate,
+  dateOrders
+}: DateColumnFormat): DateQuestion | null {
+  if (ambiguousDate === null) return null
+  const readings = dateOrders.flatMap((order) => {
+    const { value: dateMs } = parseCalendarDate(ambiguousDate, [order])
+    return dateMs === undefined ? [] : { order, date: new Date(dateMs).toISOString().slice(0, 10) }
+  })
+  return { dateText: ambiguousDate, readings }
+}
+
 /** True when several dates all end in 00:00, which is how many programs write a plain date. */
 export function hasOnlyMidnights(cells: readonly string[]): boolean {
   return cells.every((cell) => MIDNIGHT_SUFFIX.test(cell)) && new Set(cells).size > 1

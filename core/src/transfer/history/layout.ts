@@ -66,6 +66,24 @@ export function detectImportLayout(table: Table, overrides: ImportOverrides = {}
   return { header, dataRows, columns, mapping, isOwnExport, ...dateFormat }
 }
 
+/** Null when `column` is not imported. */
+export function findColumnField(
+  mapping: ColumnMapping<ImportField>,
+  column: number
+): ImportField | null {
+  return IMPORT_FIELDS.find((field) => mapping[field] === column) ?? null
+}
+
+/** Maps `column` to `field` alone. The column that had `field` is no longer imported. */
+export function assignColumnField(
+  mapping: ColumnMapping<ImportField>,
+  column: number,
+  field: ImportField | null
+): ColumnMapping<ImportField> {
+  const otherEntries = Object.entries(mapping).filter(([, mappedColumn]) => mappedColumn !== column)
+  return Object.fromEntries(field ? [...otherEntries, [field, column]] : otherEntries)
+}
+
 export function getFilledCells(rows: readonly TableRow[], column: number | undefined): string[] {
   if (column === undefined) return []
   return rows.map((row) => row.cells[column] ?? '').filter(Boolean)

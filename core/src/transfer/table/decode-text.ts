@@ -8,17 +8,23 @@ const IMPLAUSIBLE_LATIN_1 = /[\0\x80-\x9f]|[\xa1-\xff]{4}/
 const UTF_8_AS_SHIFT_JIS = /[縺繧繝].?[縺繧繝]|[a-z]ﾃ[｡-ｿ](?![｡-ﾟ])|^\?ｿ/
 const UTF_8_AS_LATIN_1 = /[\xc2\xc3][\xa0-\xbf]|[\xe2-\xef][\xa0-\xbf]{2}/
 
-/** Decodes UTF-8, UTF-16, Shift_JIS, EUC-JP or Latin-1, and drops the byte order mark. */
-export function decodeText(bytes: Uint8Array): string {
-  return Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).replace(/^\uFEFF/, '')
+/**
+ * Decodes UTF-8, UTF-16, Shift_JIS, EUC-JP or Latin-1, and drops the byte order mark. Returns null
+ * for any other encoding.
+ */
+export function decodeText(bytes: Uint8Array): string | null {
+  const encoding = Encoding.detect(bytes) || 'UNICODE'
+  const text = Encoding.convert(bytes, { from: encoding, to: 'UNICODE', type: 'string' })
+  const content = text.replace(/^\uFEFF/, '')
+  return content !== '' && isGarbled(content, encoding) ? null : content
 }
 
 /**
- * Checks the output of `decodeText`, which never fails: it reads an unsupported encoding as the
- * nearest supported one, so that "Céline" in Windows-1252 becomes "C駘ine".
+ * The decoder never fails: it reads an unsupported encoding as the nearest supported one, so that
+ * "Céline" in Windows-1252 becomes "C駘ine".
  */
-export function isGarbled(text: string, bytes: Uint8Array): boolean {
-  switch (Encoding.detect(bytes)) {
+function isGarbled(text: string, encoding: Encoding.Encoding): boolean {
+  switch (encoding) {
     case 'ASCII':
     case 'UTF8':
       return false

@@ -1,8 +1,8 @@
-import type { NonTableFormat } from './table'
+import type { BinaryFormat, NonTableFormat } from './table'
 
 const SIGNATURE_LENGTH = 16
 
-const BINARY_SIGNATURES: { format: NonTableFormat; signature: string; offset?: number }[] = [
+const BINARY_SIGNATURES: { format: BinaryFormat; signature: string; offset?: number }[] = [
   { format: 'zip', signature: 'PK\x03\x04' },
   { format: 'zip', signature: '\x1f\x8b' },
   { format: 'xls', signature: '\xd0\xcf\x11\xe0' },
@@ -17,7 +17,7 @@ const BINARY_SIGNATURES: { format: NonTableFormat; signature: string; offset?: n
 const JSON_START = /^\s*(\{\s*["}]|\[\s*(\{|\[\s*["\d]|"[^"\n]*"\s*[,\]]|\]\s*$))/
 const MARKUP_START = /^\s*<(!doctype|!--|\?xml|html|head|body|meta|table)/i
 
-export function detectBinaryFormat(bytes: Uint8Array): NonTableFormat | null {
+export function detectBinaryFormat(bytes: Uint8Array): BinaryFormat | null {
   const prefix = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH))
   const match = BINARY_SIGNATURES.find(({ signature, offset }) =>
     prefix.startsWith(signature, offset)

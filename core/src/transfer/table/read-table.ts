@@ -1,4 +1,4 @@
-import { decodeText, isGarbled } from './decode-text'
+import { decodeText } from './decode-text'
 import { detectDelimiter } from './delimiter'
 import { detectBinaryFormat, detectTextFormat } from './file-format'
 import { parseRows } from './parse-rows'
@@ -13,15 +13,23 @@ import {
 /** Excel's optional first line, such as `sep=;`. */
 const DELIMITER_DECLARATION = /^"?sep=([,;|\t])"?[,;|\t ]*(?=\n|$)/i
 
-/** Reads a CSV or TSV file. Never throws: a refused file has `failure` set. */
-export function readTable(bytes: Uint8Array): Table {
+export type FileText =
+  { text: string; failure: null } | { text: null; failure: Exclude<TableFailure, 'json'> }
+
+/** Decodes a text file. Never throws: a refused file has `failure` set. */
+export function readFileText(bytes: Uint8Array): FileText {
   const binaryFormat = detectBinaryFormat(bytes)
-  if (binaryFormat) return createFailure(binaryFormat)
-  if (bytes.length > MAX_TABLE_BYTES) return createFailure('tooLarge')
+  if (binaryFormat) return { text: null, failure: binaryFormat }
+  if (bytes.length > MAX_TABLE_BYTES) return { text: null, failure: 'tooLarge' }
 
   const text = decodeText(bytes)
-  if (text !== '' && isGarbled(text, bytes)) return createFailure('unknownEncoding')
-  return readTableText(text)
+  return text === null ? { text, failure: 'unknownEncoding' } : { text, failure: null }
+}
+
+/** Reads a CSV or TSV file. Never throws: a refused file has `failure` set. */
+export function readTable(bytes: Uint8Array): Table {
+  const { text, failure } = readFileText(bytes)
+  return failure ? createFailure(failure) : readTableText(text)
 }
 
 /** Reads delimited text, such as pasted rows. */

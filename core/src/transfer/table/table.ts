@@ -1,4 +1,5 @@
-export const MAX_TABLE_BYTES = 10 * 1024 * 1024
+/** Admits an export of 10,000 performances even if every memo is Japanese and of full length. */
+export const MAX_TABLE_BYTES = 20 * 1024 * 1024
 export const MAX_TABLE_LINES = 200_000
 export const MAX_TABLE_COLUMNS = 500
 
@@ -16,7 +17,8 @@ export interface TableProblem {
   value: string
 }
 
-export type NonTableFormat = 'zip' | 'xls' | 'pdf' | 'image' | 'json' | 'html'
+export type BinaryFormat = 'zip' | 'xls' | 'pdf' | 'image'
+export type NonTableFormat = BinaryFormat | 'json' | 'html'
 
 /** Why a whole file is refused. `zip` covers xlsx, ods and Numbers; `html` covers XML. */
 export type TableFailure = NonTableFormat | 'tooLarge' | 'empty' | 'unknownEncoding'

@@ -1,0 +1,83 @@
+import type { CatalogSong, SongRef } from '../../contract'
+import { PROFILE_ROW_ID, findSong, type Library } from '../../library'
+import { compareStrings } from '../../text'
+import type { ExportData, ExportedRange, ExportedSong } from './export-schema'
+
+type SongsById = ReadonlyMap<string, CatalogSong>
+
+/** A song that has not reached this phone has its id as its title. */
+export function describeSong(
+  library: Library,
+  catalogSongsById: SongsById,
+  songRef: SongRef
+): ExportedSong {
+  const { kind, id } = library.resolveSongRef(songRef)
+  const { title, artist } = findSong(library, catalogSongsById, songRef) ?? {
+    title: id,
+    artist: ''
+  }
+  return { title, artist, catalogId: kind === 'catalog' ? id : null }
+}
+
+/** Whether an export would name any song by its id. */
+export function hasMissingSongs(library: Library, catalogSongsById: SongsById): boolean {
+  return [library.listSongHistories(), library.listEntries(), library.listSetlistItems()].some(
+    (rows) => rows.some(({ songRef }) => !findSong(library, catalogSongsById, songRef))
+  )
+}
+
+/** The live rows, with songs and tags by name. Fields are listed, so that no other can leak. */
+export function collectExportData(library: Library, catalogSongsById: SongsById): ExportData {
+  const setlistItems = [...library.listSetlistItems()].sort((first, second) =>
+    compareStrings(first.sessionDate, second.sessionDate)
+  )
+  return {
+    range: getExportedRange(library),
+    tags: library.listTags().map(({ name, createdAt, id }) => ({ name, createdAt, id })),
+    customSongs: library.listCustomSongs().map((song) => ({
+      title: song.title,
+      artist: song.artist,
+      originalLow: song.originalLow,
+      originalHigh: song.originalHigh,
+      createdAt: song.createdAt,
+      id: song.id
+    })),
+    performances: library.listPerformances().map((performance) => ({
+      ...describeSong(library, catalogSongsById, performance.songRef),
+      sungAt: performance.sungAt,
+      keyShift: performance.keyShift,
+      octaveShift: performance.octaveShift,
+      score: performance.score,
+      rating: performance.rating,
+      machine: performance.machine,
+      tags: library.resolveTags(performance.tagIds).map((tag) => tag.name),
+      memo: performance.memo,
+      id: performance.id
+    })),
+    myList: library.listEntries().map((entry) => ({
+      ...describeSong(library, catalogSongsById, entry.songRef),
+      plannedKey: entry.plannedKey,
+      plannedOctave: entry.plannedOctave,
+      note: entry.note,
+      practice: entry.practice,
+      createdAt: entry.createdAt,
+      id: entry.id
+    })),
+    setlists: setlistItems.map((item) => ({
+      sessionDate: item.sessionDate,
+      ...describeSong(library, catalogSongsById, item.songRef),
+      plannedKey: item.plannedKey,
+      plannedOctave: item.plannedOctave,
+      sung: item.sung,
+      listEntryId: item.listEntryId,
+      id: item.id
+    }))
+  }
+}
+
+function getExportedRange(library: Library): ExportedRange | null {
+  const range = library.getVocalRange()
+  if (!range) return null
+  const source = library.getRow('profile', PROFILE_ROW_ID)?.rangeSource ?? 'manual'
+  return { low: range.low, high: range.high, falsettoHigh: range.falsettoHigh ?? null, source }
+}

@@ -1,0 +1,57 @@
+import type { Clock } from '../../app/services'
+
+/** Leaves part of a 60 Hz frame for rendering and touches. */
+const SLICE_MS = 10
+
+export type ImportStage = 'reading' | 'matching' | 'saving' | 'undoing'
+
+export interface ImportProgress {
+  stage: ImportStage
+  /** From 0 to 1 within the stage. */
+  fraction: number
+}
+
+/** Splits one long task into slices, and lets the event loop run between them. */
+export interface Slicer {
+  /** Waits for the event loop if the current slice is used up. Rejects once aborted. */
+  yieldIfDue(progress: ImportProgress): Promise<void>
+  mapItems<Item, Result>(
+    stage: ImportStage,
+    items: readonly Item[],
+    mapItem: (item: Item) => Result
+  ): Promise<Result[]>
+}
+
+interface SlicerOptions {
+  /** Called between slices. */
+  onProgress?(progress: ImportProgress): void
+  signal?: AbortSignal
+}
+
+export function createSlicer(clock: Clock, { onProgress, signal }: SlicerOptions = {}): Slicer {
+  let sliceStartTime = clock.getNow().getTime()
+
+  function isSliceOver(): boolean {
+    return clock.getNow().getTime() - sliceStartTime >= SLICE_MS
+  }
+
+  async function yieldIfDue(progress: ImportProgress): Promise<void> {
+    if (!isSliceOver()) return
+    onProgress?.(progress)
+    await new Promise<void>((resolve) => clock.startTimer(0, resolve))
+    if (signal?.aborted) throw new Error(`Aborted during stage "${progress.stage}"`)
+    sliceStartTime = clock.getNow().getTime()
+  }
+
+  return {
+    yieldIfDue,
+    async mapItems(stage, items, mapItem) {
+      const results = []
+      for (const item of items) {
+        if (isSliceOver()) await yieldIfDue({ stage, fraction: results.length / items.length })
+        results.push(mapItem(item))
+      }
+      return results
+    }
+  }
+}
