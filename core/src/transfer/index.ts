@@ -13,6 +13,7 @@ export { assignColumnField, detectImportLayout, findColumnField } from './histor
 export type { ImportColumn, ImportLayout, ImportOverrides } from './history/layout'
 export * from './history/read-history-csv'
 export * from './history/row-reader'
+export { getPlainDateInstant } from './history/sung-at'
 export * from './import-source'
 export { collectExportData, hasMissingSongs } from './json/collect-export-data'
 export * from './json/format-export-json'

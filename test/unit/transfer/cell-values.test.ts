@@ -1,9 +1,9 @@
-import { readHistoryTable, readTableText } from '@keyhako/core'
+import { readHistoryCsv } from '@keyhako/core'
 import { describe, expect, it } from 'vitest'
 
 function readCell(header: string, cell: string, timeZone = 'Asia/Tokyo') {
-  const table = readTableText(`title,${header}\nLemon,"${cell.replaceAll('"', '""')}"`)
-  const { rows, problems } = readHistoryTable(table, { timeZone })
+  const bytes = Buffer.from(`title,${header}\nLemon,"${cell.replaceAll('"', '""')}"`)
+  const { rows, problems } = readHistoryCsv(bytes, { timeZone })
   return { ...rows[0], problem: problems[0]?.code }
 }
 

@@ -1,6 +1,7 @@
 import {
   MAX_LENGTH,
-  formatHistoryCsv,
+  createCsvRowFormatter,
+  joinCsvRecords,
   normalizeName,
   readHistoryCsv,
   type HistoryCsvRow
@@ -20,6 +21,9 @@ const ROW: HistoryCsvRow = {
   machine: 'DAM',
   sungAt: '2026-03-14T15:30:00.000Z'
 }
+
+const formatHistoryCsv = (rows: HistoryCsvRow[], { timeZone }) =>
+  joinCsvRecords(rows.map(createCsvRowFormatter(timeZone)))
 
 const formatRow = (changes: Partial<HistoryCsvRow>) =>
   formatHistoryCsv([{ ...ROW, ...changes }], { timeZone: 'Asia/Tokyo' })

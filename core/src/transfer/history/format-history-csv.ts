@@ -12,22 +12,24 @@ const BYTE_ORDER_MARK = '\uFEFF'
 /** ASCII control characters other than tab and line ends, which make a file look binary. */
 const CONTROL_CHARACTERS = /[^\t\n\r -~\x80-\uffff]/g
 
-/** Formats `rows` as CSV text, to be saved as UTF-8. `readHistoryCsv` reads it back. */
-export function formatHistoryCsv(
-  rows: readonly HistoryCsvRow[],
-  { timeZone }: { timeZone: string }
-): string {
+const UNPARSE_CONFIG: Papa.UnparseConfig = {
+  escapeFormulae: FORMULA_START,
+  quotes: (cell) => typeof cell === 'string' && /[\t;|]/.test(cell)
+}
+
+/** Returns the function that formats one row for `joinCsvRecords`, so a caller can work in slices. */
+export function createCsvRowFormatter(timeZone: string): (row: HistoryCsvRow) => string {
   const getOffset = createOffsetLookup(timeZone)
-  const records = rows.map((row) => {
+  return (row) => {
     const cells = formatCells(row, getOffset)
-    return IMPORT_FIELDS.map((field) => removeControlCharacters(cells[field]))
-  })
-  const csv = Papa.unparse([[...IMPORT_FIELDS], ...records], {
-    newline: '\r\n',
-    escapeFormulae: FORMULA_START,
-    quotes: (cell) => typeof cell === 'string' && /[\t;|]/.test(cell)
-  })
-  return `${BYTE_ORDER_MARK}${csv}\r\n`
+    const record = IMPORT_FIELDS.map((field) => removeControlCharacters(cells[field]))
+    return Papa.unparse([record], UNPARSE_CONFIG)
+  }
+}
+
+/** The text of a CSV file with its header, to be saved as UTF-8. `readHistoryCsv` reads it back. */
+export function joinCsvRecords(records: readonly string[]): string {
+  return `${BYTE_ORDER_MARK}${[IMPORT_FIELDS.join(',')].concat(records).join('\r\n')}\r\n`
 }
 
 function formatCells(row: HistoryCsvRow, getOffset: OffsetLookup): Record<ImportField, CellValue> {

@@ -1,5 +1,5 @@
 import type { CellProblemCode } from '../cells/cell'
-import type { TableFailure, TableProblem } from '../table/table'
+import type { TableProblem } from '../table/table'
 
 /** The fields that a column can map to. In this order they are also the CSV export's header. */
 export const IMPORT_FIELDS = [
@@ -40,7 +40,6 @@ export interface ImportedRow extends HistoryCsvRow {
 }
 
 export type ImportProblemCode =
-  | TableFailure
   | TableProblem['code']
   | CellProblemCode
   | 'noRows'
@@ -48,9 +47,9 @@ export type ImportProblemCode =
   | 'missingTitle'
   | 'extraCells'
 
-export interface ImportProblem {
+export interface ImportProblem<Code = ImportProblemCode> {
   line: number
-  code: ImportProblemCode
+  code: Code
   /** Null, like `column`, when the problem concerns the whole line or file. */
   field: ImportField | null
   /** The 0-based column index. */
@@ -58,10 +57,10 @@ export interface ImportProblem {
   value: string
 }
 
-export function createLineProblem(
+export function createLineProblem<Code extends string>(
   line: number,
-  code: ImportProblemCode,
+  code: Code,
   value = ''
-): ImportProblem {
+): ImportProblem<Code> {
   return { line, code, field: null, column: null, value }
 }

@@ -1,6 +1,11 @@
 import { readTable } from '../table/read-table'
-import type { Table } from '../table/table'
-import { createLineProblem, type ImportProblem, type ImportedRow } from './imported-row'
+import type { Table, TableFailure } from '../table/table'
+import {
+  createLineProblem,
+  type ImportProblem,
+  type ImportProblemCode,
+  type ImportedRow
+} from './imported-row'
 import { detectImportLayout, type ImportLayout, type ImportOverrides } from './layout'
 import { createImportRowReader, type ImportRowResult } from './row-reader'
 
@@ -9,23 +14,26 @@ export interface ReadHistoryOptions extends ImportOverrides {
   timeZone: string
 }
 
-export interface HistoryCsvResult {
+export interface HistoryCsvResult<Code = ImportProblemCode> {
   /** The rows that have no problem. */
   rows: ImportedRow[]
-  /** In line order. A refused file has one problem, whose code is the cause. */
-  problems: ImportProblem[]
+  /** In line order. */
+  problems: ImportProblem<Code>[]
   /** Lines that hold no song: captions above the header, repeated headers and totals. */
   skippedLines: number[]
   layout: ImportLayout
 }
 
-export function readHistoryCsv(bytes: Uint8Array, options: ReadHistoryOptions): HistoryCsvResult {
-  return readHistoryTable(readTable(bytes), options)
-}
-
-/** Reads a parsed table, so that a corrected mapping or date order needs no second parse. */
-export function readHistoryTable(table: Table, options: ReadHistoryOptions): HistoryCsvResult {
+/** Reads a whole file in one call. A refused file has one problem, whose code is the cause. */
+export function readHistoryCsv(
+  bytes: Uint8Array,
+  options: ReadHistoryOptions
+): HistoryCsvResult<ImportProblemCode | TableFailure> {
+  const table = readTable(bytes)
   const layout = detectImportLayout(table, options)
+  if (table.failure) {
+    return { rows: [], problems: [createLineProblem(1, table.failure)], skippedLines: [], layout }
+  }
   const readRow = createImportRowReader(layout, options.timeZone)
   return collectImportResults(table, layout, layout.dataRows.map(readRow))
 }
@@ -57,7 +65,6 @@ export function collectImportResults(
 
 function findFileProblem(table: Table, layout: ImportLayout): ImportProblem | null {
   const line = layout.header?.line ?? 1
-  if (table.failure) return createLineProblem(line, table.failure)
   if (layout.dataRows.length === 0) {
     return table.problems.length === 0 ? createLineProblem(line, 'noRows') : null
   }

@@ -1,5 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
+import { setHours } from 'date-fns/setHours'
+import { startOfDay } from 'date-fns/startOfDay'
 import { timestampSchema } from '../../contract'
+import { formatTimestamp } from '../../library'
 import type { ParsedCell } from '../cells/cell'
 import { parseDateTime } from '../cells/date-time'
 import type { TimeOfDay } from '../cells/time-of-day'
@@ -14,7 +17,16 @@ type SungAtParser = (
 ) => ParsedCell<{ sungAt: string; hasTime: boolean }>
 
 /** A karaoke day turns over at 06:00, so midnight would put a plain date on the day before. */
-const LOCAL_NOON: TimeOfDay = { sinceMidnightMs: 12 * millisecondsInHour, offsetMinutes: null }
+const PLAIN_DATE_HOUR = 12
+const LOCAL_NOON: TimeOfDay = {
+  sinceMidnightMs: PLAIN_DATE_HOUR * millisecondsInHour,
+  offsetMinutes: null
+}
+
+/** The `sungAt` of a performance on `day` whose time is unknown. */
+export function getPlainDateInstant(day: Date): string {
+  return formatTimestamp(setHours(startOfDay(day), PLAIN_DATE_HOUR))
+}
 
 export function createSungAtParser(layout: ImportLayout, timeZone: string): SungAtParser {
   const getOffset = createOffsetLookup(timeZone)

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { BaseStores } from '../base-stores'
 import { createSerialQueue } from '../storage/serial-queue'
 import { planImport, type ImportRequest } from './plan-import'
-import { createSlicer, type ImportProgress, type ImportStage, type Slicer } from './slicer'
+import { createSlicer, type TransferProgress, type TransferStage, type Slicer } from './slicer'
 import { openSongLinker } from './song-linker'
 import { writeInBatches } from './write-in-batches'
 
@@ -16,7 +16,7 @@ export interface LastImport {
 
 export interface ImportState {
   /** Set while an import is being saved or undone. */
-  progress: ImportProgress | null
+  progress: TransferProgress | null
   /** Kept until the next import, or until the app closes. */
   lastImport: LastImport | null
 }
@@ -54,12 +54,12 @@ export async function openImportStore(stores: BaseStores): Promise<ImportStore> 
   }
 
   async function runTask(
-    firstStage: ImportStage,
+    firstStage: TransferStage,
     task: (slicer: Slicer, signal: AbortSignal) => Promise<void>,
     getResult: (hasFailed: boolean) => LastImport
   ): Promise<void> {
     const { signal } = abortController
-    const onProgress = (progress: ImportProgress): void => state.setState({ progress })
+    const onProgress = (progress: TransferProgress): void => state.setState({ progress })
     onProgress({ stage: firstStage, fraction: 0 })
     let hasFailed = false
     try {

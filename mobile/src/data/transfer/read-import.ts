@@ -21,7 +21,7 @@ import {
 } from '@keyhako/core'
 import type { PickedFile } from '../../app/services'
 import { deriveId } from './derive-id'
-import type { ImportProgress, Slicer } from './slicer'
+import type { TransferProgress, Slicer } from './slicer'
 
 export interface ImportReading extends ImportContents {
   problems: (ImportProblem | ExportProblem)[]
@@ -33,7 +33,7 @@ export interface ImportReading extends ImportContents {
   skippedLineCount: number
 }
 
-const READING_START: ImportProgress = { stage: 'reading', fraction: 0 }
+const READING_START: TransferProgress = { stage: 'reading', fraction: 0 }
 
 /** Rejects only if the system cannot read the file. */
 export async function openImportFile(

@@ -3,10 +3,10 @@ import type { Clock } from '../../app/services'
 /** Leaves part of a 60 Hz frame for rendering and touches. */
 const SLICE_MS = 10
 
-export type ImportStage = 'reading' | 'matching' | 'saving' | 'undoing'
+export type TransferStage = 'reading' | 'matching' | 'saving' | 'undoing'
 
-export interface ImportProgress {
-  stage: ImportStage
+export interface TransferProgress {
+  stage: TransferStage
   /** From 0 to 1 within the stage. */
   fraction: number
 }
@@ -14,9 +14,9 @@ export interface ImportProgress {
 /** Splits one long task into slices, and lets the event loop run between them. */
 export interface Slicer {
   /** Waits for the event loop if the current slice is used up. Rejects once aborted. */
-  yieldIfDue(progress: ImportProgress): Promise<void>
+  yieldIfDue(progress: TransferProgress): Promise<void>
   mapItems<Item, Result>(
-    stage: ImportStage,
+    stage: TransferStage,
     items: readonly Item[],
     mapItem: (item: Item) => Result
   ): Promise<Result[]>
@@ -24,7 +24,7 @@ export interface Slicer {
 
 interface SlicerOptions {
   /** Called between slices. */
-  onProgress?(progress: ImportProgress): void
+  onProgress?(progress: TransferProgress): void
   signal?: AbortSignal
 }
 
@@ -35,7 +35,7 @@ export function createSlicer(clock: Clock, { onProgress, signal }: SlicerOptions
     return clock.getNow().getTime() - sliceStartTime >= SLICE_MS
   }
 
-  async function yieldIfDue(progress: ImportProgress): Promise<void> {
+  async function yieldIfDue(progress: TransferProgress): Promise<void> {
     if (!isSliceOver()) return
     onProgress?.(progress)
     await new Promise<void>((resolve) => clock.startTimer(0, resolve))

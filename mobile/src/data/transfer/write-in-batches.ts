@@ -1,4 +1,4 @@
-import type { ImportStage, Slicer } from './slicer'
+import type { TransferStage, Slicer } from './slicer'
 
 /** Validating and serializing this many rows takes about one slice. */
 const ROWS_PER_WRITE = 100
@@ -6,7 +6,7 @@ const ROWS_PER_WRITE = 100
 /** Stops at the first write that fails. */
 export async function writeInBatches<Item>(
   slicer: Slicer,
-  stage: ImportStage,
+  stage: TransferStage,
   items: readonly Item[],
   writeBatch: (batch: Item[]) => Promise<unknown>
 ): Promise<void> {
