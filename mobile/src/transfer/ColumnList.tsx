@@ -12,6 +12,7 @@ import { memo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { CheckRow } from '../ui/CheckRow'
+import { ErrorText } from '../ui/ErrorText'
 import { OptionSheet } from '../ui/OptionSheet'
 import { RowGroup, groupedRowStyles } from '../ui/RowGroup'
 import { Section } from '../ui/Section'
@@ -68,6 +69,9 @@ export const ColumnList = memo(function ColumnList({
 
   return (
     <Section label={t('transfer.columns.title')}>
+      {layout.mapping.title === undefined && (
+        <ErrorText>{t('transfer.columns.titleRequired')}</ErrorText>
+      )}
       <RowGroup>
         <CheckRow
           label={t('transfer.columns.hasHeader')}

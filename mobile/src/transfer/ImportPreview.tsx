@@ -73,6 +73,7 @@ export function ImportPreview({
 
   const { reading, plan } = preview
   const needsDateOrder = reading.dateQuestion !== null && overrides.dateOrder === undefined
+  const needsTitleColumn = reading.layout !== null && reading.layout.mapping.title === undefined
   const needsAnswer = needsDateOrder || (plan.undatedCount > 0 && undatedDay === null)
   const confirmation = (
     <>
@@ -126,7 +127,7 @@ export function ImportPreview({
               onChange={(dateOrder) => setOverrides({ ...overrides, dateOrder })}
             />
           )}
-          {(plan.undatedCount > 0 || undatedDay) && (
+          {plan.undatedCount > 0 && (
             <UndatedQuestion
               rowCount={plan.undatedCount}
               day={undatedDay}
@@ -140,7 +141,7 @@ export function ImportPreview({
               onChange={setShouldReplaceRange}
             />
           )}
-          {!needsDateOrder && (
+          {!needsDateOrder && !needsTitleColumn && (
             <ImportSummary {...preview} onShowProblems={() => setSegment('problems')} />
           )}
           {reading.layout && (

@@ -26,7 +26,7 @@ export function createRowConverter(
   function derivePerformanceId(row: ImportedRow): string {
     const { sungAt, hasTime, score, keyShift, rating, memo } = row
     // A dated row whose memo has changed in the file is still recognized, by its song and time.
-    const datedValues = sungAt === null ? [] : [getStatedTime(sungAt, hasTime), memo]
+    const datedValues = sungAt === null ? [] : [getStatedTime(sungAt, hasTime), hasTime, memo]
     const content = [getSongIdentity(row), score, keyShift, rating, ...datedValues].join('\n')
     const occurrence = (occurrenceCounts.get(content) ?? 0) + 1
     occurrenceCounts.set(content, occurrence)

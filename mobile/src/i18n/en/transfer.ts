@@ -105,6 +105,7 @@ export const transfer = {
   },
   columns: {
     title: 'Columns',
+    titleRequired: 'Tap the column that holds the titles, and choose Title.',
     hasHeader: 'The table has a header row',
     unnamed: 'Column {{number}}',
     sheetTitle: 'What is in “{{name}}”?',

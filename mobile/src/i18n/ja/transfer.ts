@@ -105,6 +105,7 @@ export const transfer: JapaneseStrings<typeof english> = {
   },
   columns: {
     title: '列',
+    titleRequired: '曲名が入っている列をタップして、「曲名」を選んでください。',
     hasHeader: '見出しの行がある',
     unnamed: '{{number}}列目',
     sheetTitle: '「{{name}}」の内容は？',
