@@ -6,6 +6,7 @@ import { openSuggestionStore, type SuggestionStore } from './discover/suggestion
 import { openAutoPickStore, type AutoPickStore } from './lists/auto-pick-store'
 import { openPremiumStore, type PremiumStore } from './premium/premium-store'
 import { openRangeOfferStore, type RangeOfferStore } from './progress/range-offer-store'
+import { openImportStore, type ImportStore } from './transfer/import-store'
 
 export interface AppData extends BaseStores {
   account: AccountStore
@@ -13,6 +14,7 @@ export interface AppData extends BaseStores {
   suggestions: SuggestionStore
   autoPick: AutoPickStore
   rangeOffers: RangeOfferStore
+  imports: ImportStore
 }
 
 /** Loads every store from the phone's storage. It makes no network call. */
@@ -20,12 +22,13 @@ export async function openAppData(services: DataServices): Promise<AppData> {
   const stores = await openBaseStores(services)
   const account = await openAccountStore(stores)
   const premium = await openPremiumStore(stores, account)
-  const [suggestions, autoPick, rangeOffers] = await Promise.all([
+  const [suggestions, autoPick, rangeOffers, imports] = await Promise.all([
     openSuggestionStore(stores, account, premium),
     openAutoPickStore(stores, premium),
-    openRangeOfferStore(stores)
+    openRangeOfferStore(stores),
+    openImportStore(stores)
   ])
-  return { ...stores, account, premium, suggestions, autoPick, rangeOffers }
+  return { ...stores, account, premium, suggestions, autoPick, rangeOffers, imports }
 }
 
 /** Starts the network work that runs for as long as the app does. */

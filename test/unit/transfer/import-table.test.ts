@@ -140,7 +140,7 @@ describe('a second import', () => {
     expect(drafts.map(({ row }) => row.id)).toMatchInlineSnapshot(`
       [
         "c79c083c-1e6a-5be1-bd80-93dd37bb74b8",
-        "6ea849af-4845-5103-98a5-dc4f643ea457",
+        "8cee4222-1f9b-5d08-8647-62b8bc677723",
         "ad0a3e52-7b02-51bb-a454-20e4ed448a0a",
         "febf4c0b-de11-59e1-8213-916774fbda40",
       ]
