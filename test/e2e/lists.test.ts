@@ -170,7 +170,7 @@ describe("today's setlist", () => {
     ])
   })
 
-  test('only drawing a song costs a pick, and the fourth opens the paywall until Clear', async () => {
+  test('only a new draw costs a pick, and the fourth opens the paywall until Clear', async () => {
     const page = await app.openApp({ prepare: (phone) => addListEntries(phone, SONG_REFS) })
     const sheet = page.getByRole('dialog')
     await openSetlist(page)

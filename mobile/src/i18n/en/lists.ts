@@ -12,6 +12,7 @@ export const lists = {
     plannedKey: 'Planned key',
     note: 'Note',
     notePlaceholder: 'Learn verse two',
+    addToSetlist: 'Add to setlist',
     deleted: 'Deleted from My List',
     saved: 'Saved'
   },

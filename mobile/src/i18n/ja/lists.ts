@@ -15,6 +15,7 @@ export const lists: JapaneseStrings<typeof english> = {
     plannedKey: '歌う予定のキー',
     note: 'メモ',
     notePlaceholder: '2番を覚える',
+    addToSetlist: 'セトリに追加',
     deleted: 'マイリストから削除しました',
     saved: '保存しました'
   },
@@ -53,7 +54,7 @@ export const lists: JapaneseStrings<typeof english> = {
     cleared: '今日のセトリをクリアしました'
   },
   carryOver: {
-    title_other: '{{date}}に歌い残した曲が{{count}}曲あります',
+    title_other: '{{date}}の歌い残し：{{count}}曲',
     titleSeparator: '、',
     accept: '持ち越す',
     decline: '持ち越さない',
@@ -71,7 +72,7 @@ export const lists: JapaneseStrings<typeof english> = {
     picksLeft: '残り{{remaining}}回（{{limit}}回まで）',
     sing: '歌う',
     another: '別の曲',
-    addToSetlist: 'セトリに追加',
+    addToSetlist: 'セトリへ',
     reason: {
       practice: '練習中の曲です。最後に歌ったのは{{timeSince}}です。',
       highRating: '星{{rating}}つを付けた曲です。最後に歌ったのは{{timeSince}}です。',

@@ -1,10 +1,15 @@
-import type { PickRefusal, PickResult, SongRef } from '@keyhako/core'
+import {
+  findSessionPerformance,
+  type PickRefusal,
+  type PickResult,
+  type SongRef
+} from '@keyhako/core'
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import Shuffle from 'lucide-react-native/icons/shuffle'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSave } from '../../common/use-save'
-import { useAppData } from '../../data/hooks'
+import { useAppData, useLibrary } from '../../data/hooks'
 import { Button } from '../../ui/Button'
 import { showToast } from '../../ui/toast/toast'
 import { AutoPickSheet } from './AutoPickSheet'
@@ -12,11 +17,18 @@ import { AutoPickSheet } from './AutoPickSheet'
 export function AutoPickButton({ sessionDate }: { sessionDate: string }): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { autoPick } = useAppData()
+  const { autoPick, services } = useAppData()
   const { runWrite } = useSave()
   const [pickedSongRef, setPickedSongRef] = useState<SongRef | null>(null)
-  // The sheet hides under Song detail and the paywall, and is back when the singer returns.
+
+  // The sheet hides under Song detail and the paywall. It comes back unless its song was logged there.
   const isFocused = useIsFocused()
+  const isPickLogged = useLibrary(
+    (library) =>
+      pickedSongRef !== null &&
+      findSessionPerformance(library, services.clock.getNow(), pickedSongRef) !== undefined
+  )
+  if (isPickLogged) setPickedSongRef(null)
 
   function showRefusal(refusal: PickRefusal): void {
     if (refusal === 'limitReached') {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { SongHeading } from '../../common/SongHeading'
 import { describeOctaveBriefly } from '../../i18n/key-text'
+import { KeyBadge } from '../../ui/KeyBadge'
 import { Text } from '../../ui/Text'
 import { spacing } from '../../ui/tokens'
 import { Touchable } from '../../ui/Touchable'
@@ -22,7 +23,7 @@ export function PickedSong({ songRef, songKey, onPress }: PickedSongProps): Reac
       <View style={styles.heading}>
         <SongHeading songRef={songRef} />
       </View>
-      {songKey && (
+      {songKey ? (
         <View style={styles.key}>
           <Text variant="monoDisplay" color="accent">
             {formatKeyShift(songKey.keyShift)}
@@ -36,6 +37,8 @@ export function PickedSong({ songRef, songKey, onPress }: PickedSongProps): Reac
             {t(`key.source.${songKey.source}`)}
           </Text>
         </View>
+      ) : (
+        <KeyBadge songKey={null} />
       )}
     </Touchable>
   )

@@ -1,19 +1,19 @@
-import { MAX_LENGTH, planSaveListEntry, type ListEntry } from '@keyhako/core'
+import { MAX_LENGTH, chooseDisplayedKey, planSaveListEntry, type ListEntry } from '@keyhako/core'
 import { useFormik } from 'formik'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyInput } from '../../common/KeyInput'
 import { useListActions } from '../../common/use-list-actions'
 import { useSave } from '../../common/use-save'
+import { useSongKeys } from '../../common/use-song-keys'
 import { useSongName } from '../../common/use-song-name'
 import { Button } from '../../ui/Button'
 import { CheckRow } from '../../ui/CheckRow'
 import { Columns } from '../../ui/Columns'
-import { ConfirmSheet } from '../../ui/ConfirmSheet'
 import { RowGroup } from '../../ui/RowGroup'
 import { Sheet } from '../../ui/Sheet'
+import { Text } from '../../ui/Text'
 import { TextField } from '../../ui/TextField'
-import { useSheet } from '../../ui/use-sheet'
 import {
   createEntryEdit,
   createEntryValues,
@@ -32,9 +32,10 @@ export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): React
   const { songRef } = entry
   const { t } = useTranslation()
   const { title } = useSongName(songRef)
+  const displayedKey = chooseDisplayedKey('own', useSongKeys(songRef))
   const { saveRows } = useSave()
   const { addToSetlist } = useListActions()
-  const discardSheet = useSheet()
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false)
   const form = useFormik({
     initialValues: createEntryValues(entry),
     validate: (values) => validateEntryForm(t, values),
@@ -56,19 +57,31 @@ export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): React
     runNextAction?.()
   }
 
+  // The question replaces the form in the same Sheet, so that Discard dismisses one modal, not two.
+  if (isAskingToDiscard) {
+    const keepEditing = (): void => setIsAskingToDiscard(false)
+    return (
+      <Sheet title={t('common.discard.title')} onClose={keepEditing}>
+        <Text color="textSecondary">{t('common.discard.message')}</Text>
+        <Button variant="danger" label={t('common.discard.confirm')} onPress={onClose} />
+        <Button variant="secondary" label={t('common.discard.cancel')} onPress={keepEditing} />
+      </Sheet>
+    )
+  }
+
   return (
-    <Sheet title={title} onClose={form.dirty ? discardSheet.openSheet : onClose}>
+    <Sheet title={title} onClose={form.dirty ? () => setIsAskingToDiscard(true) : onClose}>
       <KeyInput
         label={t('lists.entries.plannedKey')}
         songRef={songRef}
-        songKey={form.values.key}
+        songKey={form.values.key ?? displayedKey}
         onChange={(key) => form.setFieldValue('key', key)}
       />
       <TextField
         multiline
         label={t('lists.entries.note')}
         placeholder={t('lists.entries.notePlaceholder')}
-        defaultValue={form.initialValues.note}
+        defaultValue={form.values.note}
         lengthLimit={MAX_LENGTH.note}
         error={form.errors.note}
         onChangeText={form.handleChange('note')}
@@ -88,21 +101,11 @@ export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): React
         />
         <Button
           variant="secondary"
-          label={t('lists.pick.addToSetlist')}
+          label={t('lists.entries.addToSetlist')}
           onPress={() => saveAndClose(() => addToSetlist([{ songRef }]))}
         />
       </Columns>
       <Button label={t('common.save')} onPress={saveAndClose} />
-      {discardSheet.isOpen && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          onConfirm={onClose}
-          onClose={discardSheet.closeSheet}
-        />
-      )}
     </Sheet>
   )
 }
