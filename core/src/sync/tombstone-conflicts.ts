@@ -15,18 +15,17 @@ const OLDEST_TIMESTAMP = new Date(0).toISOString()
 
 /**
  * Replaces the phone's rows with `serverRows`. Where a tombstone would erase a name that is still
- * needed, the phone's live row is written over it instead.
+ * needed, the phone's version is written over it instead.
  */
 export function planAdoptRows(context: SyncContext, serverRows: LibraryRow[]): RowRecord[] {
   let nextLibrary: Library | undefined
   return serverRows.map((serverRow) => {
     const { table, row } = serverRow
     const record = context.getRecord(table, row.id)
-    const isNamedTable = table === 'customSongs' || table === 'moodTags'
-    if (isNamedTable && row.deleted && record && !record.row.deleted) {
+    if (row.deleted && record && hasName(context.library, record)) {
       nextLibrary ??= createLibrary([...context.listRecords(), ...serverRows])
-      const isNeeded = table === 'moodTags' ? isTagInMergeCycle : isSongTitleNeeded
-      if (isNeeded(nextLibrary, row.id)) return createSuccessor(record, row.updatedAt)
+      const isNameLost = table === 'moodTags' ? isTagInMergeCycle : isSongTitleLost
+      if (isNameLost(nextLibrary, row.id)) return createSuccessor(record, row.updatedAt)
     }
     return markRow(serverRow, 'synced')
   })
@@ -59,13 +58,23 @@ function createLibrary(rows: readonly LibraryRow[]): Library {
   return library
 }
 
-function isSongTitleNeeded(library: Library, songId: string): boolean {
+function hasName(library: Library, { table, row }: LibraryRow): boolean {
+  if (table === 'customSongs') return hasSongTitle(library, row.id)
+  return table === 'moodTags' && !row.deleted
+}
+
+/** A merged song has the title of the song that it resolves to. */
+function hasSongTitle(library: Library, songId: string): boolean {
+  const { kind, id } = library.resolveSongRef({ kind: 'custom', id: songId })
+  return kind === 'catalog' || library.getRow('customSongs', id)?.deleted === false
+}
+
+function isSongTitleLost(library: Library, songId: string): boolean {
+  if (hasSongTitle(library, songId)) return false
   const songRef = library.resolveSongRef({ kind: 'custom', id: songId })
-  if (songRef.kind === 'catalog') return false
-  const song = library.getRow('customSongs', songRef.id)
-  if (song && !song.deleted) return false
   // Resolving stops at a merged song only in a cycle.
-  return Boolean(song?.mergedInto) || isSongReferenced(library, songRef)
+  const isInCycle = Boolean(library.getRow('customSongs', songRef.id)?.mergedInto)
+  return isInCycle || isSongReferenced(library, songRef)
 }
 
 function isTagInMergeCycle(library: Library, tagId: string): boolean {

@@ -2,10 +2,13 @@ import type { SignInAddress } from '@keyhako/core'
 import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useAppData } from '../data/hooks'
 import { useLanguage } from '../i18n/use-language'
 import { Button } from '../ui/Button'
+import { Text } from '../ui/Text'
 import { showToast } from '../ui/toast/toast'
+import { MIN_TOUCH_SIZE } from '../ui/tokens'
 import { describeSignInError } from './sign-in-error-text'
 
 interface ResendCodeButtonProps {
@@ -44,16 +47,17 @@ export function ResendCodeButton({ address, onErrorChange }: ResendCodeButtonPro
     }
   }
 
-  return (
-    <Button
-      variant="link"
-      disabled={isWaiting}
-      label={
-        isWaiting
-          ? t('account.code.resendIn', { seconds: remainingSeconds })
-          : t('account.code.resend')
-      }
-      onPress={resendCode}
-    />
+  return isWaiting ? (
+    <View style={styles.countdown}>
+      <Text variant="caption" color="textSecondary">
+        {t('account.code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    </View>
+  ) : (
+    <Button variant="link" label={t('account.code.resend')} onPress={resendCode} />
   )
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' }
+})

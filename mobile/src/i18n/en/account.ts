@@ -41,7 +41,7 @@ export const account = {
     incomplete: 'Enter the {{length}} digits of your code.',
     checking: 'Checking the code',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{seconds}} s',
+    resendIn: 'You can ask for a new code in {{seconds}} s',
     resent: 'New code sent'
   },
   errors: {
