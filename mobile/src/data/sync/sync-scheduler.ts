@@ -5,7 +5,7 @@ import type { BaseStores } from '../base-stores'
 import type { SyncStore } from './sync-store'
 
 /** Lets a save's screen transition finish, and gathers a burst of edits into one push. */
-export const CHANGE_DEBOUNCE_MS = 1_000
+const CHANGE_DEBOUNCE_MS = 1_000
 
 /** Syncs now, on sign-in, after a change, in the foreground, on reconnect and after a failure. */
 export function startSyncScheduler(
