@@ -18,17 +18,18 @@ const OLDEST_TIMESTAMP = new Date(0).toISOString()
  * needed, the phone's version is written over it instead.
  */
 export function planAdoptRows(context: SyncContext, serverRows: LibraryRow[]): RowRecord[] {
-  let nextLibrary: Library | undefined
-  return serverRows.map((serverRow) => {
-    const { table, row } = serverRow
-    const record = context.getRecord(table, row.id)
-    if (row.deleted && record && hasName(context.library, record)) {
-      nextLibrary ??= createLibrary([...context.listRecords(), ...serverRows])
-      const isNameLost = table === 'moodTags' ? isTagInMergeCycle : isSongTitleLost
-      if (isNameLost(nextLibrary, row.id)) return createSuccessor(record, row.updatedAt)
-    }
-    return markRow(serverRow, 'synced')
+  const candidates = serverRows.flatMap(({ table, row }) => {
+    const record = row.deleted && context.getRecord(table, row.id)
+    return record && hasName(context.library, record) ? createSuccessor(record, row.updatedAt) : []
   })
+  const restoredRecords =
+    candidates.length === 0
+      ? []
+      : selectNeededRecords(createLibrary([...context.listRecords(), ...serverRows]), candidates)
+
+  const restoredIds = new Set(restoredRecords.map(({ row }) => row.id))
+  const adoptedRows = serverRows.filter(({ row }) => !restoredIds.has(row.id))
+  return [...adoptedRows.map((serverRow) => markRow(serverRow, 'synced')), ...restoredRecords]
 }
 
 /**
@@ -50,6 +51,19 @@ export function planRestoreSong({ library }: WriteContext, song: Song | undefine
   return currentSong?.deleted && !currentSong.mergedInto
     ? [{ table: 'customSongs', row: song }]
     : []
+}
+
+/** It repeats, because a restored `mergedInto` link can make its target needed too. */
+function selectNeededRecords(nextLibrary: Library, candidates: RowRecord[]): RowRecord[] {
+  const neededRecords = candidates.filter(({ table, row }) =>
+    table === 'moodTags'
+      ? isTagInMergeCycle(nextLibrary, row.id)
+      : isSongTitleLost(nextLibrary, row.id)
+  )
+  if (neededRecords.length === 0) return []
+  nextLibrary.applyRows(neededRecords)
+  const otherCandidates = candidates.filter((record) => !neededRecords.includes(record))
+  return [...neededRecords, ...selectNeededRecords(nextLibrary, otherCandidates)]
 }
 
 function createLibrary(rows: readonly LibraryRow[]): Library {

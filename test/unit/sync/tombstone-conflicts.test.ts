@@ -51,6 +51,17 @@ test("a logged custom song's link to the catalogue is written over its pulled de
   ])
 })
 
+test('a logged custom song that was merged is restored together with the song that it resolves to', () => {
+  const mergedInto = createCustomRef(2)
+  const link = createSongTombstone(1, { time: 5, mergedInto })
+  const context = createContext(link, createRecord('customSongs', 2), performance)
+  const changes = createChanges(createSongTombstone(2), createSongTombstone(1))
+  expect(planApplyPull(context, changes)).toEqual([
+    createSongTombstone(1, { time: 11, mergedInto, syncStatus: 'pending' }),
+    createRecord('customSongs', 2, { time: 11, syncStatus: 'pending' })
+  ])
+})
+
 test('of two custom songs merged into each other, one stays', () => {
   const context = createContext(song, createSongTombstone(2, { mergedInto: createCustomRef(1) }))
   const changes = createChanges(createSongTombstone(1, { mergedInto: createCustomRef(2) }))
