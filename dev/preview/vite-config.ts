@@ -16,7 +16,7 @@ const EXTENSIONS = [
 const MODULE_TYPES = { '.js': 'jsx' } as const
 
 const WORKLET_PATHS =
-  /(mobile\/src|react-native-(reanimated|worklets|gesture-handler|skia|reorderable-list|sortables))\/.*\.[jt]sx?$/
+  /(mobile\/src|react-native-(reanimated|worklets|gesture-handler|skia))\/.*\.[jt]sx?$/
 const WORKLET_MARKERS = /worklet|react-native-(reanimated|gesture-handler)/
 
 /** Does for Vite what the worklets Babel plugin does for Metro. Without it, animations freeze silently. */

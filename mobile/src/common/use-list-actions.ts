@@ -28,7 +28,7 @@ export interface ListActions {
 export function useListActions(): ListActions {
   const { t } = useTranslation()
   const { libraryStore } = useAppData()
-  const { saveRows, showUndoToast } = useSave()
+  const { saveRows } = useSave()
 
   return useMemo(() => {
     function createKeyUpdateAction(
@@ -63,16 +63,15 @@ export function useListActions(): ListActions {
         return changes !== null
       },
       async addToSetlist(additions) {
-        const changes = await saveRows((context) => planAddSetlistItems(context, additions))
-        if (changes === null) return false
-        if (changes.length === 0)
+        const changes = await saveRows(
+          (context) => planAddSetlistItems(context, additions),
+          (count) => t('common.lists.addedToSetlist', { count })
+        )
+        if (changes?.length === 0) {
           showToast({ tone: 'info', message: t('common.lists.alreadyInSetlist') })
-        else
-          showUndoToast(t('common.lists.addedToSetlist', { count: changes.length }), () =>
-            libraryStore.undoChanges(changes)
-          )
-        return true
+        }
+        return changes !== null
       }
     }
-  }, [t, libraryStore, saveRows, showUndoToast])
+  }, [t, libraryStore, saveRows])
 }

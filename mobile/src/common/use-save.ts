@@ -9,7 +9,10 @@ export interface SaveActions {
    * Saves a plan's rows. After the write, `message` is shown in a toast with Undo. On failure an
    * error toast is shown and the result is null.
    */
-  saveRows(plan: WritePlan, message?: string): Promise<RowChange[] | null>
+  saveRows(
+    plan: WritePlan,
+    message?: string | ((rowCount: number) => string)
+  ): Promise<RowChange[] | null>
   /** Runs any other write to storage. On failure an error toast is shown and the result is null. */
   runWrite<Result>(write: () => Promise<Result>): Promise<Result | null>
   showUndoToast(message: string, undoWrite: () => Promise<unknown>): void
@@ -38,10 +41,18 @@ export function useSave(): SaveActions {
       })
     }
 
+    async function undoChanges(changes: RowChange[]): Promise<void> {
+      const revertedChanges = await libraryStore.undoChanges(changes)
+      if (revertedChanges.length < changes.length)
+        showToast({ tone: 'info', message: t('common.undoSkipped') })
+    }
+
     const saveRows: SaveActions['saveRows'] = async (plan, message) => {
       const changes = await runWrite(() => libraryStore.saveRows(plan))
-      if (changes?.length && message)
-        showUndoToast(message, () => libraryStore.undoChanges(changes))
+      if (changes?.length && message) {
+        const text = typeof message === 'string' ? message : message(changes.length)
+        showUndoToast(text, () => undoChanges(changes))
+      }
       return changes
     }
 

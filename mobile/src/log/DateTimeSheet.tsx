@@ -30,7 +30,16 @@ export function DateTimeSheet({
   const time = { hours: date.getHours(), minutes: date.getMinutes() }
 
   return (
-    <Sheet title={t('log.form.dateTitle')} onClose={onClose}>
+    <Sheet
+      title={t('log.form.dateTitle')}
+      onClose={onClose}
+      footer={
+        <Columns>
+          <Button variant="secondary" label={t('log.form.now')} onPress={() => onSelect(null)} />
+          <Button label={t('common.done')} onPress={() => onSelect(date)} />
+        </Columns>
+      }
+    >
       <MonthCalendar
         selectedDate={date}
         latestDate={now}
@@ -49,10 +58,6 @@ export function DateTimeSheet({
           value={time.minutes}
           onChange={(minutes) => setDate(set(date, { minutes }))}
         />
-      </Columns>
-      <Columns>
-        <Button variant="secondary" label={t('log.form.now')} onPress={() => onSelect(null)} />
-        <Button label={t('common.done')} onPress={() => onSelect(date)} />
       </Columns>
     </Sheet>
   )

@@ -1,8 +1,7 @@
-import { formatKeyShift, type SongKey } from '@keyhako/core'
+import type { SongKey } from '@keyhako/core'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { describeOctaveBriefly } from '../i18n/key-text'
+import { LargeKey } from '../ui/LargeKey'
 import { Text } from '../ui/Text'
 import { spacing } from '../ui/tokens'
 
@@ -13,19 +12,9 @@ interface KeyHeadlineProps {
 }
 
 export function KeyHeadline({ songKey, headline, detail }: KeyHeadlineProps): ReactElement {
-  const { t } = useTranslation()
   return (
     <View style={styles.row}>
-      <View style={styles.key}>
-        <Text variant="monoDisplay" color="accent">
-          {formatKeyShift(songKey.keyShift)}
-        </Text>
-        {songKey.octaveShift !== 0 && (
-          <Text variant="label" color="accent">
-            {describeOctaveBriefly(t, songKey.octaveShift)}
-          </Text>
-        )}
-      </View>
+      <LargeKey songKey={songKey} />
       <View style={styles.text}>
         <Text role="heading" variant="strong">
           {headline}
@@ -42,6 +31,5 @@ export function KeyHeadline({ songKey, headline, detail }: KeyHeadlineProps): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  key: { alignItems: 'center' },
   text: { flex: 1, gap: 2 }
 })

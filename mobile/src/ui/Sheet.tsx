@@ -19,6 +19,8 @@ import { colors, radii, spacing } from './tokens'
 interface SheetProps {
   title: string
   onClose(): void
+  /** Fixed under the scrolling content: the main action of a tall sheet. */
+  footer?: ReactNode
   children: ReactNode
 }
 
@@ -27,7 +29,7 @@ const DISMISS_OFFSET = 80
 const SLIDE_TIMING = { duration: 160 }
 
 /** A bottom sheet. Render it only while it is open, so that its contents start fresh each time. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const offset = useSharedValue(ENTRANCE_OFFSET)
@@ -82,6 +84,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
               style={styles.closeButton}
             />
             <ScrollContent>{children}</ScrollContent>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
         <ToastHost position="top" />
@@ -113,5 +116,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.lineStrong
   },
   title: { paddingRight: 36 },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   closeButton: { position: 'absolute', top: spacing.lg, right: spacing.sm }
 })

@@ -9,6 +9,7 @@ export const common = {
   edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
+  undoSkipped: 'Whatever has changed since was kept.',
   tryAgain: 'Try again',
   clearSearch: 'Clear search',
   stars_one: '{{count}} star',

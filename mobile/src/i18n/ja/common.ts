@@ -12,6 +12,7 @@ export const common: JapaneseStrings<typeof english> = {
   edit: '編集',
   delete: '削除',
   undo: '元に戻す',
+  undoSkipped: 'その後に変更された項目は、そのまま残しました。',
   tryAgain: 'もう一度',
   clearSearch: '検索をクリア',
   stars_other: '星{{count}}つ',

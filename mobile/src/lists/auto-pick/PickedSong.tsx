@@ -1,11 +1,10 @@
-import { formatKeyShift, type DisplayedKey, type SongRef } from '@keyhako/core'
+import type { DisplayedKey, SongRef } from '@keyhako/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { SongHeading } from '../../common/SongHeading'
-import { describeOctaveBriefly } from '../../i18n/key-text'
 import { KeyBadge } from '../../ui/KeyBadge'
-import { Text } from '../../ui/Text'
+import { LargeKey } from '../../ui/LargeKey'
 import { spacing } from '../../ui/tokens'
 import { Touchable } from '../../ui/Touchable'
 
@@ -24,19 +23,7 @@ export function PickedSong({ songRef, songKey, onPress }: PickedSongProps): Reac
         <SongHeading songRef={songRef} />
       </View>
       {songKey ? (
-        <View style={styles.key}>
-          <Text variant="monoDisplay" color="accent">
-            {formatKeyShift(songKey.keyShift)}
-          </Text>
-          {songKey.octaveShift !== 0 && (
-            <Text variant="label" color="accent">
-              {describeOctaveBriefly(t, songKey.octaveShift)}
-            </Text>
-          )}
-          <Text variant="micro" color="textSecondary">
-            {t(`key.source.${songKey.source}`)}
-          </Text>
-        </View>
+        <LargeKey songKey={songKey} caption={t(`key.source.${songKey.source}`)} />
       ) : (
         <KeyBadge songKey={null} />
       )}
@@ -46,6 +33,5 @@ export function PickedSong({ songRef, songKey, onPress }: PickedSongProps): Reac
 
 const styles = StyleSheet.create({
   row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  heading: { flex: 1 },
-  key: { alignItems: 'center' }
+  heading: { flex: 1 }
 })

@@ -70,7 +70,11 @@ export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): React
   }
 
   return (
-    <Sheet title={title} onClose={form.dirty ? () => setIsAskingToDiscard(true) : onClose}>
+    <Sheet
+      title={title}
+      onClose={form.dirty ? () => setIsAskingToDiscard(true) : onClose}
+      footer={<Button label={t('common.save')} onPress={saveAndClose} />}
+    >
       <KeyInput
         label={t('lists.entries.plannedKey')}
         songRef={songRef}
@@ -105,7 +109,6 @@ export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): React
           onPress={() => saveAndClose(() => addToSetlist([{ songRef }]))}
         />
       </Columns>
-      <Button label={t('common.save')} onPress={saveAndClose} />
     </Sheet>
   )
 }
