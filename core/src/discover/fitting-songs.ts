@@ -29,7 +29,7 @@ export function listFittingSongs(
   const matchingSongs =
     filter.artist === null
       ? iterateMatchingGroups(index, isMatch)
-      : iterateMatchingSongs(index.songsByArtist.get(filter.artist) ?? [], isMatch)
+      : (index.songsByArtist.get(filter.artist) ?? []).filter(isMatch)
 
   const unsungSongs: CatalogSong[] = []
   for (const song of matchingSongs) {
@@ -46,13 +46,6 @@ function matchesGenreAndRange(song: CatalogSong, voice: VocalRange, filter: FitF
   return measureKeyFit(voice, songRange, key).status !== 'outOfRange'
 }
 
-function* iterateMatchingSongs(
-  songs: readonly CatalogSong[],
-  isMatch: (song: CatalogSong) => boolean
-): Generator<CatalogSong> {
-  for (const song of songs) if (isMatch(song)) yield song
-}
-
 /**
  * Yields the songs of the groups whose first song matches, in row order. Each yielded row flags the
  * next of its group, and the native `indexOf` skips the rows between flags.
@@ -64,6 +57,7 @@ function* iterateMatchingGroups(
   const rowFlags = new Uint8Array(songs.length)
   for (const row of firstRows) if (isMatch(songs[row]!)) rowFlags[row] = 1
   for (let row = rowFlags.indexOf(1); row !== -1; row = rowFlags.indexOf(1, row + 1)) {
+    // A group's last row flags row 0, which the scan has passed.
     rowFlags[nextRows[row]!] = 1
     yield songs[row]!
   }

@@ -15,7 +15,7 @@ export function SuggestionNotice(): ReactElement | null {
   const { formatDate } = useDateFormatter()
   const { suggestions: suggestionStore, popular, services } = useAppData()
   const { suggestions, failure } = useStore(suggestionStore.state)
-  // Discover fetches the Popular 30 on focus, which shows that the server is unreachable at no quota.
+  // Discover fetches the Popular 30 on focus, so being offline is known before any refresh.
   const isServerUnreachable = useStore(popular.state, (state) => state.hasRefreshFailed)
 
   useFocusEffect(

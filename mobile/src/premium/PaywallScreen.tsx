@@ -2,7 +2,7 @@ import { FREE_LIMITS } from '@keyhako/core'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { useStore } from 'zustand'
 import type { ScreenProps } from '../app/routes'
 import { useAppData } from '../data/hooks'
@@ -12,6 +12,7 @@ import { Logo } from '../ui/Logo'
 import { Screen } from '../ui/Screen'
 import { ScrollContent } from '../ui/ScrollContent'
 import { Text } from '../ui/Text'
+import { spacing } from '../ui/tokens'
 import { LimitTable } from './LimitTable'
 import { PlanPicker } from './PlanPicker'
 import { PurchaseFooter } from './PurchaseFooter'
@@ -19,11 +20,16 @@ import { PurchaseNotice } from './PurchaseNotice'
 import { SubscriptionCard } from './SubscriptionCard'
 import { usePlanSelection } from './use-plan-selection'
 
+/** Under this height the limit table would push a plan out of sight, so the plans come first. */
+const FULL_LAYOUT_HEIGHT = 800
+
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation()
   const isPremium = useStore(useAppData().premium.state, (state) => state.isPremium)
   const planSelection = usePlanSelection()
   const reachedLimit = route.params?.reachedLimit
+  const { height, fontScale } = useWindowDimensions()
+  const isCompact = height < FULL_LAYOUT_HEIGHT * fontScale
 
   return (
     <Screen
@@ -59,8 +65,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             )}
             <Text color="textSecondary">{t('premium.staysFree')}</Text>
             <PurchaseNotice />
-            <LimitTable />
-            <View style={styles.plans}>
+            <View style={[styles.offer, isCompact && styles.compactOffer]}>
+              <LimitTable />
               <PlanPicker {...planSelection} />
             </View>
           </>
@@ -72,5 +78,6 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', justifyContent: 'space-between', marginRight: -10 },
-  plans: { marginTop: 'auto' }
+  offer: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
+  compactOffer: { flexGrow: 0, flexDirection: 'column-reverse' }
 })

@@ -121,6 +121,14 @@ test('a receipt bound to another account grants no premium, and says why', async
   })
 })
 
+test('Restore fails if only the server can grant premium and it gives no verdict', async () => {
+  verifyReceipt.mockRejectedValueOnce(new InvalidReceiptError('The signature is invalid'))
+  const { phone } = await launchSubscriber()
+  verifyReceipt.mockRejectedValueOnce(new Error('The store is unreachable'))
+
+  expect(await phone.premium.restorePurchase()).toBe('restoreFailed')
+})
+
 test("sign-out ends the account's premium on the phone, and sign-in brings it back", async () => {
   const { phone, address } = await launchSubscriber()
 

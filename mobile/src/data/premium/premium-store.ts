@@ -63,6 +63,7 @@ export async function openPremiumStore(
       state.setState({ isPurchasePending: false })
   }
 
+  /** Resolves to false if a receipt is due and the server gave no verdict. */
   async function submitReceipt(): Promise<boolean> {
     const submitter = account.state.getState().signedInAccount
     const { purchase } = stored.state.getState()
@@ -128,8 +129,10 @@ export async function openPremiumStore(
       try {
         const subscription = await billing.restore()
         const isGuest = account.state.getState().signedInAccount === null
-        await saveAndSubmitPurchase(subscription, isGuest ? 'guestRestore' : 'statusCheck')
-        return subscription ? 'restored' : 'nothingToRestore'
+        const source = isGuest ? 'guestRestore' : 'statusCheck'
+        const isReceiptSettled = await saveAndSubmitPurchase(subscription, source)
+        if (!subscription) return 'nothingToRestore'
+        return isReceiptSettled || state.getState().isPremium ? 'restored' : 'restoreFailed'
       } catch (error) {
         diagnostics.logError('premium.restore', error)
         return 'restoreFailed'

@@ -12,9 +12,9 @@ export const discover: JapaneseStrings<typeof english> = {
     fits: '歌える',
     fitsWithFalsetto: '裏声で歌える',
     atOctave: { fits: '{{octave}}で歌える', fitsWithFalsetto: '{{octave}}と裏声で歌える' },
-    tooLow_other: '低音が{{count}}半音届かない',
-    tooHigh_other: '高音が{{count}}半音届かない',
-    songFalsetto_other: '裏声部分は{{count}}半音届かない'
+    tooLow_other: '低音があと{{count}}半音',
+    tooHigh_other: '高音があと{{count}}半音',
+    songFalsetto_other: '裏声部分があと{{count}}半音'
   },
   popular: {
     period: 'カラオケでよく歌われている曲 · {{month}}',

@@ -13,7 +13,7 @@ export const premium: JapaneseStrings<typeof english> = {
     free: '無料',
     premium: 'プレミアム',
     aiRefreshesPerDay: 'AIおすすめ（1日）',
-    autoPicksPerSession: 'おまかせ選曲（セトリごと）',
+    autoPicksPerSession: 'おまかせ選曲\n（セトリごと）',
     moodTags: '気分タグ',
     unlimited: '無制限',
     rowLabel: '{{name}}。無料：{{free}}。プレミアム：{{premium}}。'
