@@ -20,7 +20,7 @@ import { setUpApp } from './support/app'
 const VOICE = { low: 43, high: 68 }
 const MODEL_REPLY = JSON.stringify({
   suggestions: [
-    { title: 'Piano Man', artist: 'Billy Joel', reason: 'The first synthetic reason.' },
+    { title: 'Let It Be', artist: 'The Beatles', reason: 'The first synthetic reason.' },
     { title: 'Synthetic Song', artist: 'Synthetic Artist', reason: 'The second synthetic reason.' }
   ]
 })
@@ -74,12 +74,12 @@ test('AI picks go to My List, an unknown song as one custom song', async () => {
   await tapButton(page, 'Back')
 
   await tapButton(page, 'Add to My List: Synthetic Song')
-  await tapButton(page, 'Add to My List: Piano Man')
+  await tapButton(page, 'Add to My List: Let It Be')
 
   await openTab(page, 'My List')
   await expectVisible(page.getByRole('tab', { name: 'To sing · 2' }))
   await expectVisible(findKeyBadge(page, 'Synthetic Song'))
-  await expectVisible(findButton(page, /\(planned\)\. Details of Piano Man$/))
+  await expectVisible(findButton(page, /\(planned\)\. Details of Let It Be$/))
 })
 
 test('the last AI picks stay readable offline and when the model fails', async () => {
