@@ -26,6 +26,7 @@ import {
 } from './demo-singer'
 
 const NIGHT_COUNT = 27
+const LAST_NIGHT_OF_RETIRED_SONGS = 18
 const DAYS_BETWEEN_NIGHTS = 13
 const SONGS_PER_NIGHT = 5
 const MINUTES_BETWEEN_SONGS = 17
@@ -93,13 +94,13 @@ function planNight(context: DemoContext, nightIndex: number): RowDraft[] {
 
 function planPerformance(
   context: DemoContext,
-  { title, skill, tags }: RepertoireSong,
+  { title, skill, tags, isRetired }: RepertoireSong,
   nightIndex: number,
   sungAt: Date
 ): RowDraft[] {
   const { getRandomNumber } = context
   const song = context.findSong(title)
-  if (!song) return []
+  if (!song || (isRetired && nightIndex > LAST_NIGHT_OF_RETIRED_SONGS)) return []
 
   const { keyShift, octaveShift } = suggestKeyForSong(context.voice, song) ?? ORIGINAL_KEY
   const keyOffset = getRandomNumber() < 0.3 ? 1 : 0

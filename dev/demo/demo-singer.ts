@@ -9,6 +9,8 @@ export interface RepertoireSong {
   /** From 0 to 1: how well the singer does with it. */
   skill: number
   tags: (typeof DEMO_TAGS)[number][]
+  /** Not sung in recent months. */
+  isRetired?: boolean
 }
 
 /** Favourites first. */
@@ -18,10 +20,10 @@ export const DEMO_REPERTOIRE: RepertoireSong[] = [
   { title: 'Let It Be', skill: 0.85, tags: ['closer'] },
   { title: 'マリーゴールド', skill: 0.7, tags: ['warm-up'] },
   { title: 'Dancing Queen', skill: 0.55, tags: ['upbeat'] },
-  { title: '糸', skill: 0.9, tags: ['melancholy', 'closer'] },
+  { title: '糸', skill: 0.9, tags: ['melancholy', 'closer'], isRetired: true },
   { title: 'Take on Me', skill: 0.25, tags: ['upbeat'] },
   { title: '水平線', skill: 0.6, tags: ['melancholy'] },
-  { title: 'Imagine', skill: 0.9, tags: ['melancholy'] },
+  { title: 'Imagine', skill: 0.9, tags: ['melancholy'], isRetired: true },
   { title: '小さな恋のうた', skill: 0.75, tags: ['upbeat', 'closer'] },
   { title: 'Pretender', skill: 0.35, tags: [] },
   { title: 'Hey Jude', skill: 0.7, tags: ['closer'] },
