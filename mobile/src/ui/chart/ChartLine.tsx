@@ -1,23 +1,22 @@
-import { Canvas, LinearGradient, Path, Points, vec } from '@shopify/react-native-skia'
+import { LinearGradient, Path, Points, vec } from '@shopify/react-native-skia'
 import type { ReactElement } from 'react'
+import { OptionalCanvas } from '../OptionalCanvas'
 import { addOpacity, colors } from '../tokens'
 import type { ChartPoint } from './chart-scale'
 
 interface ChartLineProps {
   /** Positions on the canvas, from left to right. */
   points: ChartPoint[]
-  width: number
   height: number
 }
 
 const FILL_COLORS = [addOpacity(colors.accent, 0.22), addOpacity(colors.accent, 0)]
 
-export function ChartLine({ points, width, height }: ChartLineProps): ReactElement {
+export function ChartLine({ points, height }: ChartLineProps): ReactElement {
   const linePath = `M ${points.map(({ x, y }) => `${x} ${y}`).join(' L ')}`
   const areaPath = `${linePath} V ${height} H ${points[0]!.x} Z`
   return (
-    // Skia's option for a static drawing, which then holds no graphics context.
-    <Canvas __destroyWebGLContextAfterRender style={{ width, height }}>
+    <OptionalCanvas isStatic>
       <Path path={areaPath}>
         <LinearGradient start={vec(0, 0)} end={vec(0, height)} colors={FILL_COLORS} />
       </Path>
@@ -36,6 +35,6 @@ export function ChartLine({ points, width, height }: ChartLineProps): ReactEleme
         strokeCap="round"
         color={colors.accent}
       />
-    </Canvas>
+    </OptionalCanvas>
   )
 }

@@ -29,9 +29,7 @@ export function ScorePlot({ points }: { points: readonly ChartPoint[] }): ReactE
             <View key={tick} style={styles.gridLine} />
           ))}
         </View>
-        {width > 0 && (
-          <ChartLine points={plotPoints(points, ticks, area)} width={width} height={PLOT_HEIGHT} />
-        )}
+        {width > 0 && <ChartLine points={plotPoints(points, ticks, area)} height={PLOT_HEIGHT} />}
       </View>
     </View>
   )
