@@ -5,6 +5,7 @@ import {
   expectVisible,
   fillField,
   findButton,
+  findKeyBadge,
   findSongRow,
   openTab,
   swipeLeft,
@@ -17,12 +18,16 @@ import { expectRowTitles, openHistory, sortHistory } from './support/history'
 
 const app = setUpApp()
 
-test('rows swipe open one at a time to delete with Undo, and still answer the keyboard', async () => {
+test('a swiped row closes on a tap or another swipe, deletes with Undo, and answers the keyboard', async () => {
   const titles = ['Lemon', 'Imagine', 'Let It Be']
   const page = await openHistory(
     app,
     titles.map((title) => ({ title }))
   )
+
+  await swipeLeft(findSongRow(page, 'Lemon'))
+  await findKeyBadge(page, 'Lemon').click()
+  await expectHidden(findButton(page, 'Delete'))
 
   await swipeLeft(findSongRow(page, 'Lemon'))
   await expectVisible(findButton(page, 'Delete'))

@@ -1,43 +1,54 @@
-import type { MoodTag, Performance } from '../contract'
-import type { Library, SongHistory } from '../library'
+import type { MoodTag, Performance, SongRef } from '../contract'
+import type { Library } from '../library'
 
 export type PerformanceFilter = (performance: Performance) => boolean
 
 export interface MoodList {
   tag: MoodTag
-  /** Each different song with the tag, the most recently sung first. */
-  songs: SongHistory[]
+  /** Each different song with the tag, the most recently tagged first. */
+  songs: SongRef[]
 }
+
+// The loops here use indexes, because without a JIT an iterator costs more than their bodies.
 
 /** Accepts the performances that have the tag, or a tag that was merged into it. */
 export function createMoodFilter(library: Library, tagId: string): PerformanceFilter {
-  const matchesByTagId = new Map<string, boolean>()
-  function isMatchingTag(storedTagId: string): boolean {
-    let isMatch = matchesByTagId.get(storedTagId)
-    if (isMatch === undefined) {
-      isMatch = library.resolveTag(storedTagId)?.id === tagId
-      matchesByTagId.set(storedTagId, isMatch)
+  const isMatchingTag = memoizeById((storedId) => library.resolveTag(storedId)?.id === tagId)
+  return ({ tagIds }) => {
+    for (let index = 0; index < tagIds.length; index += 1) {
+      if (isMatchingTag(tagIds[index]!)) return true
     }
-    return isMatch
+    return false
   }
-  return (performance) => performance.tagIds.some(isMatchingTag)
 }
 
 /** One list for each tag, the longest first. */
 export function listMoods(library: Library): MoodList[] {
-  const songsByTag = new Map<MoodTag | undefined, SongHistory[]>(
-    library.listTags().map((tag) => [tag, []])
-  )
-  for (const history of library.listSongHistories()) {
-    for (const { tagIds } of history.performances) {
-      for (const tagId of tagIds) {
-        const songs = songsByTag.get(library.resolveTag(tagId))
-        if (songs && songs[songs.length - 1] !== history) songs.push(history)
-      }
+  const songsByTag = new Map(library.listTags().map((tag) => [tag, new Map<string, SongRef>()]))
+  const findTagSongs = memoizeById((storedId) => {
+    const tag = library.resolveTag(storedId)
+    return (tag && songsByTag.get(tag)) ?? null
+  })
+  library.listPerformances().forEach(({ tagIds, songRef: storedRef }) => {
+    for (let index = 0; index < tagIds.length; index += 1) {
+      const songRef = library.resolveSongRef(storedRef)
+      findTagSongs(tagIds[index]!)?.set(songRef.id, songRef)
     }
+  })
+  return Array.from(songsByTag, ([tag, songs]) => ({
+    tag,
+    songs: Array.from(songs.values())
+  })).sort((first, second) => second.songs.length - first.songs.length)
+}
+
+function memoizeById<Value>(computeValue: (id: string) => Value): (id: string) => Value {
+  const valuesById = new Map<string, Value>()
+  return (id) => {
+    let value = valuesById.get(id)
+    if (value === undefined) {
+      value = computeValue(id)
+      valuesById.set(id, value)
+    }
+    return value
   }
-  return library
-    .listTags()
-    .map((tag) => ({ tag, songs: songsByTag.get(tag)! }))
-    .sort((first, second) => second.songs.length - first.songs.length)
 }

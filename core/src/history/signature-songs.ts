@@ -1,6 +1,6 @@
 import { MAX_RATING } from '../contract'
 import type { SongHistory } from '../library'
-import { sortDescending, type HistoryOrder } from './sort-performances'
+import { sortByScore, type HistoryOrder } from './sort-performances'
 
 /** Every signature song has the top rating, so there is no order by rating. */
 export const SIGNATURE_ORDERS = ['date', 'score'] as const satisfies readonly HistoryOrder[]
@@ -15,5 +15,5 @@ export function listSignatureSongs(
   order: HistoryOrder
 ): SongHistory[] {
   const songs = histories.filter(isSignatureSong)
-  return order === 'score' ? sortDescending(songs, (history) => history.bestScore) : songs
+  return order === 'score' ? sortByScore(songs, (history) => history.bestScore) : songs
 }

@@ -1,4 +1,4 @@
-import type { Performance } from '../contract'
+import { MAX_RATING, type Performance } from '../contract'
 
 export const HISTORY_ORDERS = ['date', 'score', 'rating'] as const
 export type HistoryOrder = (typeof HISTORY_ORDERS)[number]
@@ -12,23 +12,30 @@ export function sortPerformances(
   order: HistoryOrder
 ): readonly Performance[] {
   if (order === 'date') return performances
-  return sortDescending(performances, (performance) => performance[order])
+  if (order === 'rating') return sortByRating(performances)
+  return sortByScore(performances, (performance) => performance.score)
+}
+
+function sortByRating(performances: readonly Performance[]): Performance[] {
+  const buckets = Array.from({ length: MAX_RATING + 1 }, (): Performance[] => [])
+  performances.forEach((performance) => buckets[performance.rating ?? 0]!.push(performance))
+  return buckets.reduceRight((sorted, bucket) => sorted.concat(bucket))
 }
 
 /**
- * A stable sort by a score or a rating, with null last. Each item's value and index are packed into
+ * A stable sort with the highest score first and null last. Each item's score and index are packed into
  * one number, because a typed array sorts in native code with no comparator to interpret.
  */
-export function sortDescending<Item>(
+export function sortByScore<Item>(
   items: readonly Item[],
-  getValue: (item: Item) => number | null
+  getScore: (item: Item) => number | null
 ): Item[] {
   const itemCount = items.length
   const lastIndex = itemCount - 1
   const sortKeys = new Float64Array(itemCount)
   for (let index = 0; index < itemCount; index += 1) {
-    const value = getValue(items[index]!)
-    const rank = value === null ? 0 : Math.round(value * SCORE_SCALE) + 1
+    const score = getScore(items[index]!)
+    const rank = score === null ? 0 : Math.round(score * SCORE_SCALE) + 1
     sortKeys[index] = rank * itemCount + (lastIndex - index)
   }
   sortKeys.sort().reverse()

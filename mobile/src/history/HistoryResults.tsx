@@ -1,11 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { HistorySnapshot } from '../common/use-history-snapshot'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { PerformanceList } from './PerformanceList'
 import { SignatureList } from './SignatureList'
-import type { HistorySnapshot } from '../common/use-history-snapshot'
 import type { ChangeView, HistoryView } from './use-history-view'
 import { usePerformanceFilter } from './use-performance-filter'
 

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x'
 import { useDeferredValue, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TabProps } from '../app/routes'
+import { useHistorySnapshot } from '../common/use-history-snapshot'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { IconButton } from '../ui/IconButton'
@@ -14,7 +15,6 @@ import { TabHeader } from '../ui/TabHeader'
 import { HistoryControls } from './HistoryControls'
 import { HistoryResults } from './HistoryResults'
 import { ProgressButton } from './ProgressButton'
-import { useHistorySnapshot } from '../common/use-history-snapshot'
 import { useHistoryView } from './use-history-view'
 
 export function HistoryScreen({ navigation, route }: TabProps<'History'>): ReactElement {
@@ -25,13 +25,15 @@ export function HistoryScreen({ navigation, route }: TabProps<'History'>): React
   const listView = useDeferredValue(view)
   const hasHistory = snapshot.performances.length > 0
   const isSearching = view.query !== null
+  // An open search field stays mounted, so that it keeps its text through Delete and Undo.
+  const hasControls = hasHistory || isSearching
 
   return (
     <Screen
       header={
         <>
           <TabHeader title={t('common.tabs.History')}>
-            {hasHistory && (
+            {hasControls && (
               <IconButton
                 icon={isSearching ? X : Search}
                 label={t(isSearching ? 'history.closeSearch' : 'history.search')}
@@ -45,7 +47,9 @@ export function HistoryScreen({ navigation, route }: TabProps<'History'>): React
               onPress={() => navigation.navigate('MoodLists')}
             />
           </TabHeader>
-          {hasHistory && <HistoryControls view={view} tags={snapshot.tags} onChange={changeView} />}
+          {hasControls && (
+            <HistoryControls view={view} tags={snapshot.tags} onChange={changeView} />
+          )}
         </>
       }
     >

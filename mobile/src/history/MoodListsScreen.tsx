@@ -1,10 +1,11 @@
-import { listMoods, type SongHistory } from '@keyhako/core'
+import { listMoods, type SongRef } from '@keyhako/core'
 import Tags from 'lucide-react-native/icons/tags'
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import type { ScreenProps } from '../app/routes'
 import { KeyedSongRow } from '../common/KeyedSongRow'
+import { useHistorySnapshot } from '../common/use-history-snapshot'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { List } from '../ui/List'
@@ -15,7 +16,6 @@ import { Text } from '../ui/Text'
 import { spacing } from '../ui/tokens'
 import { MoodCloud } from './MoodCloud'
 import { MoodHeading } from './MoodHeading'
-import { useHistorySnapshot } from '../common/use-history-snapshot'
 
 export function MoodListsScreen({ navigation }: ScreenProps<'MoodLists'>): ReactElement {
   const { t } = useTranslation()
@@ -27,7 +27,7 @@ export function MoodListsScreen({ navigation }: ScreenProps<'MoodLists'>): React
   const selectedMood = moods.find((mood) => mood.tag.id === selectedTagId)
 
   const renderSong = useCallback(
-    ({ item: { songRef } }: { item: SongHistory }) => (
+    ({ item: songRef }: { item: SongRef }) => (
       <KeyedSongRow
         songRef={songRef}
         rowKind="own"
@@ -42,7 +42,7 @@ export function MoodListsScreen({ navigation }: ScreenProps<'MoodLists'>): React
       {moods.length > 0 ? (
         <List
           data={selectedMood?.songs ?? []}
-          keyExtractor={(history) => history.songRef.id}
+          keyExtractor={(songRef) => songRef.id}
           renderItem={renderSong}
           ListHeaderComponent={
             <>

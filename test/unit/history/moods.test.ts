@@ -86,8 +86,12 @@ test('after any renames and deletions, a mood lists the songs that its filter ac
       const library = phone.getLibrary()
       for (const { tag, songs } of listMoods(library)) {
         const hasMood = createMoodFilter(library, tag.id)
-        expect(songs).toEqual(
-          library.listSongHistories().filter(({ performances }) => performances.some(hasMood))
+        expect(songs.map(({ id }) => id).sort()).toEqual(
+          library
+            .listSongHistories()
+            .filter(({ performances }) => performances.some(hasMood))
+            .map(({ songRef }) => songRef.id)
+            .sort()
         )
       }
     }),
