@@ -5,9 +5,8 @@ import X from 'lucide-react-native/icons/x'
 import { useDeferredValue, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TabProps } from '../app/routes'
+import { LogInvitation } from '../common/LogInvitation'
 import { useHistorySnapshot } from '../common/use-history-snapshot'
-import { Button } from '../ui/Button'
-import { EmptyState } from '../ui/EmptyState'
 import { IconButton } from '../ui/IconButton'
 import { Screen } from '../ui/Screen'
 import { ScrollContent } from '../ui/ScrollContent'
@@ -57,9 +56,7 @@ export function HistoryScreen({ navigation, route }: TabProps<'History'>): React
         <HistoryResults snapshot={snapshot} view={listView} onChangeView={changeView} />
       ) : (
         <ScrollContent>
-          <EmptyState icon={MicVocal} title={t('history.empty.title')}>
-            <Button label={t('history.empty.action')} onPress={() => navigation.navigate('Log')} />
-          </EmptyState>
+          <LogInvitation icon={MicVocal} title={t('history.empty.title')} />
         </ScrollContent>
       )}
     </Screen>

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import type { ScreenProps } from '../app/routes'
 import { KeyedSongRow } from '../common/KeyedSongRow'
+import { LogInvitation } from '../common/LogInvitation'
 import { useHistorySnapshot } from '../common/use-history-snapshot'
-import { Button } from '../ui/Button'
-import { EmptyState } from '../ui/EmptyState'
 import { List } from '../ui/List'
 import { Screen } from '../ui/Screen'
 import { ScrollContent } from '../ui/ScrollContent'
@@ -58,16 +57,11 @@ export function MoodListsScreen({ navigation }: ScreenProps<'MoodLists'>): React
         />
       ) : (
         <ScrollContent>
-          <EmptyState
+          <LogInvitation
             icon={Tags}
             title={t('history.moods.emptyTitle')}
             message={t('history.moods.emptyMessage')}
-          >
-            <Button
-              label={t('history.empty.action')}
-              onPress={() => navigation.popTo('Home', { screen: 'Log' })}
-            />
-          </EmptyState>
+          />
         </ScrollContent>
       )}
     </Screen>

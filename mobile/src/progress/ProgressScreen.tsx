@@ -2,12 +2,10 @@ import { summarizeProgress } from '@keyhako/core'
 import ChartLine from 'lucide-react-native/icons/chart-line'
 import { useMemo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { ScreenProps } from '../app/routes'
+import { LogInvitation } from '../common/LogInvitation'
 import { useHistorySnapshot } from '../common/use-history-snapshot'
 import { useRangeOffer } from '../common/use-range-offer'
 import { useAppData } from '../data/hooks'
-import { Button } from '../ui/Button'
-import { EmptyState } from '../ui/EmptyState'
 import { Screen } from '../ui/Screen'
 import { ScrollContent } from '../ui/ScrollContent'
 import { StackHeader } from '../ui/StackHeader'
@@ -16,7 +14,7 @@ import { RangeOfferCard } from './RangeOfferCard'
 import { StaleSignatureSongs } from './StaleSignatureSongs'
 import { Totals } from './Totals'
 
-export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactElement {
+export function ProgressScreen(): ReactElement {
   const { t } = useTranslation()
   const { clock } = useAppData().services
   const snapshot = useHistorySnapshot()
@@ -39,16 +37,11 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
             )}
           </>
         ) : (
-          <EmptyState
+          <LogInvitation
             icon={ChartLine}
             title={t('progress.emptyTitle')}
             message={t('progress.emptyMessage')}
-          >
-            <Button
-              label={t('history.empty.action')}
-              onPress={() => navigation.popTo('Home', { screen: 'Log' })}
-            />
-          </EmptyState>
+          />
         )}
       </ScrollContent>
     </Screen>
