@@ -22,7 +22,7 @@ export const groupedRowStyles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm
   },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   divider: { borderTopWidth: 1, borderTopColor: colors.line }
 })
 
