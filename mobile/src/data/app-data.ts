@@ -1,7 +1,7 @@
 import type { DataServices, Unsubscribe } from '../app/services'
 import { openAccountStore, type AccountStore } from './account/account-store'
+import { startBackgroundTask } from './background-task'
 import { openBaseStores, type BaseStores } from './base-stores'
-import { startCatalogUpdates } from './catalog/catalog-updates'
 import { openSuggestionStore, type SuggestionStore } from './discover/suggestion-store'
 import { openAutoPickStore, type AutoPickStore } from './lists/auto-pick-store'
 import { openPremiumStore, type PremiumStore } from './premium/premium-store'
@@ -39,8 +39,12 @@ export function startBackgroundTasks({
   account,
   premium
 }: AppData): Unsubscribe {
+  const catalogUpdates = startBackgroundTask(services, async () => {
+    await Promise.all([catalog.refreshCatalog(), popular.refreshPopular()])
+    return catalog.state.getState().hasRefreshFailed ? 'retry' : 'done'
+  })
   const stopFunctions = [
-    startCatalogUpdates(services, catalog, popular),
+    catalogUpdates.stopTask,
     account.startAutomaticSync(),
     premium.startSubscriptionChecks()
   ]

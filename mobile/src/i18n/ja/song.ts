@@ -32,7 +32,7 @@ export const song: JapaneseStrings<typeof english> = {
   noPerformances: 'この曲の記録はまだありません。',
   addToMyList: 'マイリスト',
   addToMyListLabel: 'マイリストに追加',
-  addToSetlist: '今日のセトリ',
+  addToSetlist: 'セトリ',
   addToSetlistLabel: '今日のセトリに追加',
   logSong: 'この曲を記録',
   custom: {
