@@ -32,6 +32,7 @@ export function ImportSummary({ reading, plan, onShowProblems }: ImportSummaryPr
 
   return (
     <Section label={t('transfer.preview.additions')}>
+      {!hasCatalog && <Banner icon={CloudOff} message={t('transfer.preview.noCatalog')} />}
       {plan.drafts.length > 0 ? (
         <RowCountList rowCounts={rowCounts} />
       ) : (
@@ -42,7 +43,6 @@ export function ImportSummary({ reading, plan, onShowProblems }: ImportSummaryPr
           {notes.join('\n')}
         </Text>
       )}
-      {!hasCatalog && <Banner icon={CloudOff} message={t('transfer.preview.noCatalog')} />}
       {plan.duplicateCount > 0 && (
         <Banner
           icon={CopyCheck}

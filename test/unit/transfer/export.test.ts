@@ -232,10 +232,18 @@ describe('an altered JSON export', () => {
     }
   )
 
+  it.each(['```json\n$&```\n', '// My backup\r\n$&', '\uFEFF$&'])(
+    'is read inside %j',
+    async (wrapper) => {
+      await importFile(emptyPhone, alterExport(/.*/s, wrapper))
+      expect(readHistory(emptyPhone)).toEqual(readHistory(phone))
+    }
+  )
+
   it('stores a time with an offset in UTC', async () => {
     await importFile(
       emptyPhone,
-      alterExport('2025-12-31T03:00:00.000Z', '2025-12-31T12:00:00+09:00')
+      alterExport('2025-12-31T03:00:00.000Z', '2025-12-31 12:00:00+09:00')
     )
     expect(readHistory(emptyPhone)).toEqual(readHistory(phone))
   })

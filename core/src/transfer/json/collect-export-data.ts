@@ -1,7 +1,7 @@
-import type { CatalogSong, SongRef } from '../../contract'
+import type { CatalogSong, Performance, SongRef } from '../../contract'
 import { PROFILE_ROW_ID, findSong, type Library } from '../../library'
 import { compareStrings } from '../../text'
-import type { ExportData, ExportedRange, ExportedSong } from './export-schema'
+import type { ExportData, ExportItem, ExportedRange, ExportedSong } from './export-schema'
 
 type SongsById = ReadonlyMap<string, CatalogSong>
 
@@ -42,18 +42,9 @@ export function collectExportData(library: Library, catalogSongsById: SongsById)
       createdAt: song.createdAt,
       id: song.id
     })),
-    performances: library.listPerformances().map((performance) => ({
-      ...describeSong(library, catalogSongsById, performance.songRef),
-      sungAt: performance.sungAt,
-      keyShift: performance.keyShift,
-      octaveShift: performance.octaveShift,
-      score: performance.score,
-      rating: performance.rating,
-      machine: performance.machine,
-      tags: library.resolveTags(performance.tagIds).map((tag) => tag.name),
-      memo: performance.memo,
-      id: performance.id
-    })),
+    performances: library
+      .listPerformances()
+      .map((performance) => describePerformance(library, catalogSongsById, performance)),
     myList: library.listEntries().map((entry) => ({
       ...describeSong(library, catalogSongsById, entry.songRef),
       plannedKey: entry.plannedKey,
@@ -72,6 +63,30 @@ export function collectExportData(library: Library, catalogSongsById: SongsById)
       listEntryId: item.listEntryId,
       id: item.id
     }))
+  }
+}
+
+function describePerformance(
+  library: Library,
+  catalogSongsById: SongsById,
+  performance: Performance
+): ExportItem<'performances'> {
+  const { title, artist, catalogId } = describeSong(library, catalogSongsById, performance.songRef)
+  const { sungAt, keyShift, octaveShift, score, rating, machine, memo, id } = performance
+  const tags = library.resolveTags(performance.tagIds).map((tag) => tag.name)
+  return {
+    title,
+    artist,
+    catalogId,
+    sungAt,
+    keyShift,
+    octaveShift,
+    score,
+    rating,
+    machine,
+    tags,
+    memo,
+    id
   }
 }
 

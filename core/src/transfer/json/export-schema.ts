@@ -20,7 +20,8 @@ export const EXPORT_FORMAT = 'keyhako-export'
 export const EXPORT_VERSION = 1
 
 const idSchema = rowIdSchema.toLowerCase()
-const instantSchema = timestampSchema
+/** Gives the stored form of an instant. RFC 3339 allows a space in place of the T. */
+const instantSchema = z.string().overwrite((text) => text.replace(' ', 'T')).pipe(timestampSchema)
   .transform((text) => new Date(text).toISOString())
   .pipe(timestampSchema)
 

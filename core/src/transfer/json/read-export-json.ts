@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { ImportRecord } from '../plan/import-record'
+import { unwrapJson } from '../table/file-format'
 import { MAX_TABLE_LINES } from '../table/table'
 import {
   EXPORT_FORMAT,
@@ -81,7 +82,7 @@ export function readExportItem({
 
 function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text.trim())
+    return JSON.parse(unwrapJson(text))
   } catch {
     return undefined
   }

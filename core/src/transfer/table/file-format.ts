@@ -14,7 +14,9 @@ const BINARY_SIGNATURES: { format: BinaryFormat; signature: string; offset?: num
   { format: 'image', signature: 'ftyphei', offset: 4 }
 ]
 
-const JSON_START = /^\s*(\{\s*["}]|\[\s*(\{|\[\s*["\d]|"[^"\n]*"\s*[,\]]|\]\s*$))/
+const JSON_START = /^(\{\s*["}]|\[\s*(\{|\[\s*["\d]|"[^"\n]*"\s*[,\]]|\]\s*$))/
+/** The code fence or comment lines that JSON gains in a chat or a notes app. */
+const JSON_PREAMBLE = /^\s*((```|\/\/|#).*[\r\n]\s*){0,10}/
 const MARKUP_START = /^\s*<(!doctype|!--|\?xml|html|head|body|meta|table)/i
 
 export function detectBinaryFormat(bytes: Uint8Array): BinaryFormat | null {
@@ -25,7 +27,11 @@ export function detectBinaryFormat(bytes: Uint8Array): BinaryFormat | null {
   return match?.format ?? null
 }
 
+export function unwrapJson(text: string): string {
+  return text.replace(JSON_PREAMBLE, '').trimEnd().replace(/```$/, '')
+}
+
 export function detectTextFormat(text: string): NonTableFormat | null {
-  if (JSON_START.test(text)) return 'json'
+  if (JSON_START.test(unwrapJson(text))) return 'json'
   return MARKUP_START.test(text) ? 'html' : null
 }
