@@ -13,7 +13,7 @@ import {
   previewFile,
   readData,
   saveSampleData
-} from './import-support'
+} from '../../shared/transfer'
 
 const readFrozenExport = (extension) =>
   readFileSync(new URL(`../../shared/formats/export-v1.${extension}`, import.meta.url), 'utf8')

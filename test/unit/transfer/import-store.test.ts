@@ -7,7 +7,7 @@ import {
   importFile,
   launchPhoneWithCatalog,
   readData
-} from './import-support'
+} from '../../shared/transfer'
 
 /** With its custom songs and its tag, the file takes four writes. */
 const ROW_COUNT = 150

@@ -11,7 +11,7 @@ import {
   launchPhoneWithCatalog,
   previewFile,
   readData
-} from './import-support'
+} from '../../shared/transfer'
 
 const createCsv = (...rows) => ['title,artist,key,score,date,tags,memo', ...rows].join('\n')
 const DATED_ROW = 'Lemon,米津玄師,-2,88,2026-03-02,,high chorus'

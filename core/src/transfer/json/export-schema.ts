@@ -21,7 +21,10 @@ export const EXPORT_VERSION = 1
 
 const idSchema = rowIdSchema.toLowerCase()
 /** Gives the stored form of an instant. RFC 3339 allows a space in place of the T. */
-const instantSchema = z.string().overwrite((text) => text.replace(' ', 'T')).pipe(timestampSchema)
+const instantSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T'))
+  .pipe(timestampSchema)
   .transform((text) => new Date(text).toISOString())
   .pipe(timestampSchema)
 

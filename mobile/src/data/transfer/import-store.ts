@@ -14,7 +14,7 @@ export interface LastImport {
   changes: readonly RowChange[]
 }
 
-export interface ImportState {
+interface ImportState {
   /** Set while an import is being saved or undone. */
   progress: TransferProgress | null
   /** Kept until the next import, or until the app closes. */

@@ -5,12 +5,12 @@ import {
   planEditListEntry,
   planSaveCustomSong
 } from '@keyhako/core'
-import { createExportFile } from '../../../mobile/src/data/transfer/export-file'
-import { planImport } from '../../../mobile/src/data/transfer/plan-import'
-import { openImportFile, readImport } from '../../../mobile/src/data/transfer/read-import'
-import { createSlicer } from '../../../mobile/src/data/transfer/slicer'
-import { findSongRef, launchPhone, savePerformance, saveRange } from '../../shared/phone'
-import { readStarterCatalog } from '../../shared/starter-catalog'
+import { createExportFile } from '../../mobile/src/data/transfer/export-file'
+import { planImport } from '../../mobile/src/data/transfer/plan-import'
+import { openImportFile, readImport } from '../../mobile/src/data/transfer/read-import'
+import { createSlicer } from '../../mobile/src/data/transfer/slicer'
+import { findSongRef, launchPhone, savePerformance, saveRange } from './phone'
+import { readStarterCatalog } from './starter-catalog'
 
 const STARTER_SONGS_BY_ID = new Map(readStarterCatalog().map((song) => [song.id, song]))
 
