@@ -15,5 +15,5 @@ const localStoreClient: StoreClient = {
 }
 
 export function createBillingStandIns(): BillingServices {
-  return { storeClients: { apple: localStoreClient, google: localStoreClient }, operator: {} }
+  return { storeClients: { apple: localStoreClient, google: localStoreClient } }
 }

@@ -1,6 +1,5 @@
-import { seedCatalog } from '../../server/src/catalog/seed'
 import { openDatabase } from '../../server/src/database/connection'
-import { migrateDatabase } from '../../server/src/database/migrate'
+import { prepareDatabase } from '../../server/src/prepare-database'
 import type { ServerServices } from '../../server/src/services'
 import { createAuthStandIns } from './auth-stand-ins'
 import { createBillingStandIns } from './billing-stand-ins'
@@ -12,14 +11,13 @@ export type DevelopmentServices = ServerServices & ReturnType<typeof createAuthS
 /** Creates, migrates and seeds the database, and puts a stand-in behind every other service. */
 export async function createDevelopmentServices(databaseUrl: string): Promise<DevelopmentServices> {
   await createDatabaseIfMissing(databaseUrl)
-  const database = await openDatabase(databaseUrl)
-  await migrateDatabase(database)
-  await seedCatalog(database)
+  await prepareDatabase(databaseUrl)
   return {
     ...createAuthStandIns(),
     ...createSuggestionStandIns(),
     ...createBillingStandIns(),
-    database,
+    operator: {},
+    database: await openDatabase(databaseUrl),
     getNow: () => new Date()
   }
 }

@@ -1,30 +1,53 @@
-import { spawn, type ChildProcess } from 'node:child_process'
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process'
 import { once } from 'node:events'
-import { fileURLToPath } from 'node:url'
+import { join } from 'node:path'
 
 export interface ServerProcess {
   url: string
   childProcess: ChildProcess
   /** The most recent stdout and stderr. */
   getOutput(): string
-  stopServer(): Promise<void>
+  /** Sends `signal`, by default SIGTERM, and resolves to the exit code. */
+  stopServer(signal?: NodeJS.Signals): Promise<number | null>
 }
 
-const RELEASE_ENTRY_PATH = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url))
-const MAX_OUTPUT_CHUNKS = 10_000
+export class ServerExitError extends Error {
+  constructor(
+    readonly exitCode: number | null,
+    readonly output: string
+  ) {
+    super(`The server exited with code ${exitCode} before listening: ${output}`)
+  }
+}
 
-/** Runs a Fastify entry point, by default the release server, on a free loopback port. */
+export const SERVER_DIRECTORY = join(import.meta.dirname, '../../server')
+
+const MAX_OUTPUT_CHUNKS = 1_000
+/** A developer's own Keyhako settings are not inherited, because they can name real services. */
+const INHERITED_VARIABLE_PATTERN = /^(PATH|HOME|USER|TMPDIR|PG[A-Z]+)$/
+
+/** Runs `npm run build`, and returns the path of the built entry point. */
+export function buildReleaseServer(): string {
+  execFileSync('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY, stdio: 'pipe' })
+  return join(SERVER_DIRECTORY, 'dist/main.js')
+}
+
+/** Runs a Fastify entry point on loopback, on a free port unless `settings` has a PORT. */
 export async function startServerProcess(
-  settings: NodeJS.ProcessEnv & { DATABASE_URL: string; SMTP_URL: string },
-  entryPath = RELEASE_ENTRY_PATH
+  entryPath: string,
+  settings: NodeJS.ProcessEnv
 ): Promise<ServerProcess> {
-  const childProcess = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const loaderArguments = entryPath.endsWith('.ts') ? ['--import', 'tsx'] : []
+  const inheritedEntries = Object.entries(process.env).filter(([name]) =>
+    INHERITED_VARIABLE_PATTERN.test(name)
+  )
+  const childProcess = spawn(process.execPath, [...loaderArguments, entryPath], {
+    // This directory has no .env file.
+    cwd: import.meta.dirname,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
-      ...process.env,
-      HOST: '127.0.0.1',
+      ...Object.fromEntries(inheritedEntries),
       PORT: '0',
-      LOG_LEVEL: 'info',
       AUTH_SECRET: 'secret-of-a-temporary-server-process',
       MAIL_FROM: 'codes@example.com',
       ...settings
@@ -42,15 +65,13 @@ export async function startServerProcess(
         if (listeningUrl) resolve(listeningUrl)
       })
     }
-    closed.then(
-      () => reject(new Error(`${entryPath} exited before listening: ${getOutput()}`)),
-      reject
-    )
+    closed.then(() => reject(new ServerExitError(childProcess.exitCode, getOutput())), reject)
   })
 
-  async function stopServer(): Promise<void> {
-    childProcess.kill()
+  async function stopServer(signal?: NodeJS.Signals): Promise<number | null> {
+    childProcess.kill(signal)
     await closed
+    return childProcess.exitCode
   }
   return { url, childProcess, getOutput, stopServer }
 }

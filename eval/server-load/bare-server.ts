@@ -20,22 +20,23 @@ async function findUserId({ headers }: FastifyRequest): Promise<string> {
 
 server.get<{ Querystring: { since: string } }>('/sync', routeOptions, async (request) => {
   const userId = await findUserId(request)
-  const account = await pool.query({
+  const accountQuery = pool.query({
     name: 'select_sync_account',
     text: 'select *, (select epoch from sync_epoch) from users where id = $1',
     values: [userId]
   })
-  const changes = await pool.query({
+  const changesQuery = pool.query({
     name: 'select_synced_rows',
     text: `select table_name, string_agg(content::text, ',') as rows_json, count(*),
              to_char(max(stored_at) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')
            from (
-             select * from synced_rows where user_id = $1 and stored_at > $2
-             order by stored_at limit $3
+             select table_name, stored_at, content from synced_rows
+             where user_id = $1 and stored_at > $2 order by stored_at limit (select $3::integer)
            ) page
            group by table_name order by max(stored_at)`,
     values: [userId, request.query.since, MAX_PULL_ROWS]
   })
+  const [account, changes] = await Promise.all([accountQuery, changesQuery])
   const rowsJson = changes.rows.map((table) => table.rows_json).join(',')
   return `{"account":${JSON.stringify(account.rows[0])},"changes":[${rowsJson}]}`
 })

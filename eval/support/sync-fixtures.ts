@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto'
 import type { Performance } from '@keyhako/core'
 import { createSeededRandom } from '../../dev/seeded-random'
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/server/postgres'
-import { startServerProcess, type ServerProcess } from '../../dev/server/server-process'
+import {
+  buildReleaseServer,
+  startServerProcess,
+  type ServerProcess
+} from '../../dev/server/server-process'
 import { createTemporaryDatabaseUrl } from '../../dev/server/temporary-server'
 import { createSession } from '../../server/src/auth/sessions'
 import { users } from '../../server/src/auth/tables'
@@ -11,7 +15,7 @@ import { runTransaction } from '../../server/src/database/transaction'
 
 export interface SyncFixture {
   database: Database
-  /** The release server, with its default logging. */
+  /** The built release server, with its default logging. */
   server: ServerProcess
   /** Starts another entry point on the same database. */
   startServer(entryPath: string): Promise<ServerProcess>
@@ -42,15 +46,15 @@ export async function runWithSyncFixture(
   const database = await openDatabase(databaseUrl)
   const servers: ServerProcess[] = []
 
-  async function startServer(entryPath?: string): Promise<ServerProcess> {
+  async function startServer(entryPath: string): Promise<ServerProcess> {
     const settings = { DATABASE_URL: databaseUrl, SMTP_URL: UNUSED_SMTP_URL }
-    const server = await startServerProcess(settings, entryPath)
+    const server = await startServerProcess(entryPath, settings)
     servers.push(server)
     return server
   }
 
   try {
-    await task({ database, server: await startServer(), startServer })
+    await task({ database, server: await startServer(buildReleaseServer()), startServer })
   } finally {
     await Promise.all(servers.map((server) => server.stopServer()))
     await closeDatabase(database)

@@ -1,36 +1,36 @@
 import { buildServer } from './app'
 import { createAuthServices } from './auth/settings'
 import { createBillingServices } from './billing/settings'
-import { seedCatalog } from './catalog/seed'
-import { closeDatabase, openDatabase } from './database/connection'
-import { migrateDatabase } from './database/migrate'
+import { REQUEST_POOL_TIMEOUTS, closeDatabase, openDatabase } from './database/connection'
 import { startListening } from './http/listen'
+import { closeOnSignals } from './http/shutdown'
+import { prepareDatabase } from './prepare-database'
 import { runCommand } from './run-command'
-import { databaseSettingsSchema, httpSettingsSchema, parseSettings } from './settings'
+import { serverSettingsSchema } from './server-settings'
+import { parseSettings, readEnvironment } from './settings'
 import { createSuggestionServices } from './suggestions/settings'
 
 async function startServer(): Promise<void> {
-  const settings = parseSettings(
-    httpSettingsSchema.extend(databaseSettingsSchema.shape),
-    process.env
-  )
-  const externalServices = {
-    ...createAuthServices(process.env),
-    ...createSuggestionServices(process.env),
-    ...createBillingServices(process.env)
-  }
+  const settings = parseSettings(serverSettingsSchema, readEnvironment())
+  const { DATABASE_URL } = settings.database
+  const { HOST, PORT, LOG_LEVEL, TRUSTED_PROXIES } = settings.http
 
-  const database = await openDatabase(settings.DATABASE_URL)
-  await migrateDatabase(database)
-  await seedCatalog(database)
-
+  await prepareDatabase(DATABASE_URL)
+  const database = await openDatabase(DATABASE_URL, REQUEST_POOL_TIMEOUTS)
   const server = await buildServer(
-    { ...externalServices, database, getNow: () => new Date() },
-    { logger: { level: settings.LOG_LEVEL }, trustProxy: settings.TRUSTED_PROXIES }
+    {
+      ...createAuthServices(settings.auth),
+      ...createSuggestionServices(settings.model),
+      ...createBillingServices(settings.billing),
+      operator: settings.operator,
+      database,
+      getNow: () => new Date()
+    },
+    { logger: { level: LOG_LEVEL }, trustProxy: TRUSTED_PROXIES }
   )
   server.addHook('onClose', () => closeDatabase(database))
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close())
-  await startListening(server, settings.HOST, settings.PORT)
+  closeOnSignals(server)
+  await startListening(server, HOST, PORT)
 }
 
 await runCommand(startServer)

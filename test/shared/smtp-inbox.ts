@@ -1,14 +1,28 @@
 import { once } from 'node:events'
+import type { AddressInfo } from 'node:net'
 import { text } from 'node:stream/consumers'
 import { SMTPServer } from 'smtp-server'
+
+interface ReceivedMessage {
+  recipients: string[]
+  source: string
+}
+
+export interface SmtpInbox {
+  url: string
+  stalledRecipients: string[]
+  getLatestMessage(email: string): ReceivedMessage | undefined
+  getLatestCode(email: string): string | undefined
+  stopServer(): Promise<void>
+}
 
 /**
  * Starts a real SMTP server on loopback. It rejects a recipient that starts with "rejected", and
  * never answers for one that starts with "stalled".
  */
-export async function startSmtpInbox() {
-  const messages = []
-  const stalledRecipients = []
+export async function startSmtpInbox(): Promise<SmtpInbox> {
+  const messages: ReceivedMessage[] = []
+  const stalledRecipients: string[] = []
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -29,13 +43,13 @@ export async function startSmtpInbox() {
   const listener = smtpServer.listen(0, '127.0.0.1')
   await once(listener, 'listening')
 
-  const getLatestMessage = (email) =>
+  const getLatestMessage = (email: string): ReceivedMessage | undefined =>
     messages.findLast(({ recipients }) => recipients.includes(email))
   return {
-    url: `smtp://127.0.0.1:${listener.address().port}`,
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     stalledRecipients,
     getLatestMessage,
-    getLatestCode: (email) => /code is (\d{6})/.exec(getLatestMessage(email).source)[1],
+    getLatestCode: (email) => /code is (\d{6})/.exec(getLatestMessage(email)?.source ?? '')?.[1],
     stopServer: () => new Promise((resolve) => smtpServer.close(resolve))
   }
 }

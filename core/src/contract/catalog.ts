@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { dateSchema, midiNoteSchema, timestampSchema } from './fields'
+import { cursorParameterSchema, dateSchema, midiNoteSchema, timestampSchema } from './fields'
 
 export const POPULAR_LIST_SIZE = 30
 
@@ -19,6 +19,8 @@ export const catalogSongSchema = z.object({
   deleted: z.boolean()
 })
 export type CatalogSong = z.infer<typeof catalogSongSchema>
+
+export const catalogQuerySchema = z.object({ updatedAfter: cursorParameterSchema })
 
 export const catalogResponseSchema = z.object({
   songs: z.array(catalogSongSchema),

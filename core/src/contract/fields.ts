@@ -40,6 +40,15 @@ export const timestampSchema = z.iso
   .datetime({ offset: true })
   .refine(hasSupportedYear, YEAR_MESSAGE)
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_MESSAGE)
+
+/** A datetime that PostgreSQL reads exactly: at most microseconds, and an offset that exists. */
+export const cursorSchema = timestampSchema.regex(
+  /:\d\d(\.\d{1,6})?(Z|[+-](0\d|1[0-4]):\d\d)$/,
+  'Expected the cursor of an earlier reply'
+)
+/** An empty or absent cursor asks for the first page. */
+export const cursorParameterSchema = cursorSchema.or(z.literal('')).optional()
+
 export const midiNoteSchema = z.int().min(MIN_STORED_NOTE).max(MAX_STORED_NOTE)
 export const keyShiftSchema = z.int().min(-MAX_KEY_SHIFT).max(MAX_KEY_SHIFT)
 export const octaveShiftSchema = z.int().min(-MAX_OCTAVE_SHIFT).max(MAX_OCTAVE_SHIFT)

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { timestampSchema } from './fields'
+import { cursorParameterSchema, cursorSchema } from './fields'
 import {
   accountFieldsSchema,
   customSongSchema,
@@ -26,13 +26,7 @@ export const changesSchema = z.object({
 })
 export type Changes = z.infer<typeof changesSchema>
 
-/** A datetime that PostgreSQL reads exactly: at most microseconds, and an offset that exists. */
-const cursorSchema = timestampSchema.regex(
-  /:\d\d(\.\d{1,6})?(Z|[+-](0\d|1[0-4]):\d\d)$/,
-  'Expected the lastPulledAt of an earlier pull'
-)
-
-export const pullQuerySchema = z.object({ since: cursorSchema.or(z.literal('')).optional() })
+export const pullQuerySchema = z.object({ since: cursorParameterSchema })
 
 export const pullResponseSchema = z.object({
   changes: changesSchema,

@@ -1,8 +1,6 @@
 import type { AccountFields } from '@keyhako/core'
 import { eq } from 'drizzle-orm'
 import type { Transaction } from '../database/connection'
-import { runTransaction } from '../database/transaction'
-import type { ServerServices } from '../services'
 import { deleteCode } from './codes'
 import { resetRateLimits } from './rate-limits'
 import { users, type User } from './tables'
@@ -32,18 +30,23 @@ export function getAccountFields(user: User, now: Date): AccountFields {
   }
 }
 
-/** Deletes the user, their code and rate limit windows and, by cascade, every row that they own. */
+/**
+ * Deletes the user, their code and rate limit windows and, by cascade, every row that they own.
+ * Returns whether the account existed.
+ */
 export async function deleteAccount(
-  { database, authSecret }: ServerServices,
-  userId: string
-): Promise<void> {
-  await runTransaction(database, async (transaction) => {
-    const [user] = await transaction.select().from(users).where(eq(users.id, userId))
-    if (!user) return
-    // Rows are locked in the same order as in signIn, so the two cannot deadlock.
-    await deleteCode(transaction, authSecret, user.address)
-    await resetRateLimits(transaction, authSecret, user.address)
-    await resetRateLimits(transaction, authSecret, userId)
-    await transaction.delete(users).where(eq(users.id, userId))
-  })
+  transaction: Transaction,
+  authSecret: string,
+  key: Pick<User, 'id'> | Pick<User, 'address'>
+): Promise<boolean> {
+  const condition = 'id' in key ? eq(users.id, key.id) : eq(users.address, key.address)
+  const [user] = await transaction.select().from(users).where(condition)
+  if (!user) return false
+
+  // Rows are locked in the same order as in signIn, so the two cannot deadlock.
+  await deleteCode(transaction, authSecret, user.address)
+  await resetRateLimits(transaction, authSecret, user.address)
+  await resetRateLimits(transaction, authSecret, user.id)
+  await transaction.delete(users).where(eq(users.id, user.id))
+  return true
 }

@@ -4,12 +4,16 @@ import {
   signInRequestSchema,
   signInResponseSchema
 } from '@keyhako/core'
+import { millisecondsInHour } from 'date-fns/constants'
 import { z } from 'zod'
+import { runTransaction } from '../database/transaction'
 import type { ApiServer, RouteRegistrar } from '../http/api-server'
+import { ignoreRequestBodies } from '../http/body-parsers'
+import { schedulePeriodicTask } from '../periodic-task'
 import { deleteAccount } from './accounts'
 import { BEARER_SECURITY, createAuthenticationHook, getBearerToken } from './authenticate'
 import { getCallerNetwork } from './caller'
-import { scheduleCleanup } from './cleanup'
+import { deleteExpiredRows } from './cleanup'
 import { requestCode } from './request-code'
 import { deleteSession } from './sessions'
 import { signIn } from './sign-in'
@@ -22,7 +26,11 @@ export const registerAuthRoutes: RouteRegistrar = (server, services) => {
     ignoreRequestBodies(scope)
     registerSessionRoutes(scope, services)
   })
-  scheduleCleanup(server, services)
+  schedulePeriodicTask(server, {
+    name: 'Cleanup of expired rows',
+    intervalMs: millisecondsInHour,
+    runTask: () => deleteExpiredRows(services.database, services.getNow())
+  })
 }
 
 const registerSignInRoutes: RouteRegistrar = (server, services) => {
@@ -82,14 +90,10 @@ const registerSessionRoutes: RouteRegistrar = (server, services) => {
     '/account',
     { onRequest, schema: { ...schema, summary: 'Delete the account and all of its data' } },
     async (request, reply) => {
-      await deleteAccount(services, request.userId)
+      await runTransaction(services.database, (transaction) =>
+        deleteAccount(transaction, services.authSecret, { id: request.userId })
+      )
       return reply.status(204).send()
     }
   )
-}
-
-/** HTTP clients label an empty body as JSON or as a form, and Fastify's parsers reject both. */
-function ignoreRequestBodies(scope: ApiServer): void {
-  scope.removeAllContentTypeParsers()
-  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => done(null))
 }

@@ -3,10 +3,10 @@ import { APPLICATION_ID } from '@keyhako/core'
 import { SignJWT } from 'jose'
 import { z } from 'zod'
 import { verifyAppStoreSignature } from './app-store-signature'
+import { fetchPurchaseJson } from './fetch-purchase'
 import { InvalidReceiptError } from './invalid-receipt-error'
 import { isPremiumProduct } from './products'
 import type { StoreCallContext, StoreClient, SubscriptionStatus } from './services'
-import { sendStoreRequest } from './store-http'
 
 const environmentSchema = z.enum(['Production', 'Sandbox'])
 
@@ -108,15 +108,15 @@ async function fetchStatusItem(
 ): Promise<StatusItem> {
   const [environment, originalTransactionId] = subscriptionId.split(':')
   const apiUrl = options.apiUrls[environmentSchema.parse(environment)]
-  const body = await sendStoreRequest({
-    operation: 'Get All Subscription Statuses',
+  const body = await fetchPurchaseJson({
+    endpointName: 'Get All Subscription Statuses',
     url: new URL(`/inApps/v1/subscriptions/${originalTransactionId}`, apiUrl),
     headers: { authorization: `Bearer ${await signApiToken(options, now)}` },
     signal,
     unknownPurchaseStatuses: [404]
   })
   const item = statusResponseSchema
-    .parse(JSON.parse(body))
+    .parse(body)
     .data.flatMap((group) => group.lastTransactions)
     .find((candidate) => candidate.originalTransactionId === originalTransactionId)
   if (!item) throw new InvalidReceiptError('The App Store lists no such originalTransactionId')

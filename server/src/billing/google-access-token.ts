@@ -1,8 +1,8 @@
 import type { KeyObject } from 'node:crypto'
 import { SignJWT } from 'jose'
 import { z } from 'zod'
+import { fetchText } from '../http/fetch-text'
 import type { StoreCallContext } from './services'
-import { sendStoreRequest } from './store-http'
 
 export interface ServiceAccount {
   email: string
@@ -26,8 +26,8 @@ export function createAccessTokenProvider(
   return async ({ now, signal }) => {
     if (cached && now.getTime() < cached.refreshAtMs) return cached.accessToken
 
-    const body = await sendStoreRequest({
-      operation: 'The OAuth token endpoint',
+    const body = await fetchText({
+      endpointName: "Google's OAuth token endpoint",
       url: new URL(account.tokenUrl),
       method: 'POST',
       body: new URLSearchParams({

@@ -1,11 +1,12 @@
 import { APPLICATION_ID } from '@keyhako/core'
 import { z } from 'zod'
 import { describeError } from '../describe-error'
+import { fetchText } from '../http/fetch-text'
+import { fetchPurchaseJson } from './fetch-purchase'
 import { createAccessTokenProvider, type ServiceAccount } from './google-access-token'
 import { InvalidReceiptError } from './invalid-receipt-error'
 import { isPremiumProduct } from './products'
 import type { StoreCallContext, StoreClient, SubscriptionStatus } from './services'
-import { sendStoreRequest } from './store-http'
 
 export interface GooglePlayOptions {
   apiUrl: string
@@ -40,15 +41,15 @@ export function createGooglePlayClient({ apiUrl, serviceAccount }: GooglePlayOpt
   const getAccessToken = createAccessTokenProvider(serviceAccount)
 
   async function fetchPurchase(token: string, context: StoreCallContext): Promise<Purchase> {
-    const body = await sendStoreRequest({
-      operation: 'purchases.subscriptionsv2.get',
+    const body = await fetchPurchaseJson({
+      endpointName: 'purchases.subscriptionsv2.get',
       url: new URL(`${PURCHASES_PATH}/subscriptionsv2/tokens/${token}`, apiUrl),
       headers: { authorization: `Bearer ${await getAccessToken(context)}` },
       signal: context.signal,
       // 410 is a subscription that expired more than 60 days ago.
       unknownPurchaseStatuses: [400, 404, 410]
     })
-    return purchaseSchema.parse(JSON.parse(body))
+    return purchaseSchema.parse(body)
   }
 
   /** Google refunds an unacknowledged purchase after three days. The daily check retries a failure. */
@@ -59,8 +60,8 @@ export function createGooglePlayClient({ apiUrl, serviceAccount }: GooglePlayOpt
   ): Promise<void> {
     const path = `${PURCHASES_PATH}/subscriptions/${productId}/tokens/${token}:acknowledge`
     try {
-      await sendStoreRequest({
-        operation: 'purchases.subscriptions.acknowledge',
+      await fetchText({
+        endpointName: 'purchases.subscriptions.acknowledge',
         url: new URL(path, apiUrl),
         method: 'POST',
         headers: {
@@ -86,7 +87,7 @@ export function createGooglePlayClient({ apiUrl, serviceAccount }: GooglePlayOpt
     const item = purchase.lineItems.find(isPremiumProduct)
     if (!item) throw new InvalidReceiptError('The purchase has another productId')
 
-    const status = toSubscriptionStatus(token, purchase)
+    const status = getSubscriptionStatus(token, purchase)
     if (status.activeUntil && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
       await acknowledgePurchase(token, item.productId, context)
     }
@@ -96,7 +97,7 @@ export function createGooglePlayClient({ apiUrl, serviceAccount }: GooglePlayOpt
   return { verifyReceipt: fetchSubscription, fetchSubscription }
 }
 
-function toSubscriptionStatus(token: string, purchase: Purchase): SubscriptionStatus {
+function getSubscriptionStatus(token: string, purchase: Purchase): SubscriptionStatus {
   const state = purchase.subscriptionState
   return {
     subscriptionId: token,

@@ -7,13 +7,11 @@ import { InvalidReceiptError } from './invalid-receipt-error'
 import type { SubscriptionStatus } from './services'
 import { createStoreCallContext } from './store-call-context'
 import { saveSubscriptionStatus } from './subscriptions'
-import { subscriptions } from './tables'
+import { subscriptions, type SubscriptionRow } from './tables'
 
 const BATCH_SIZE = 5
 /** A claim postpones the row by this long, so a failed or interrupted check is retried then. */
 const RETRY_DELAY_MS = 10 * 60 * 1000
-
-type SubscriptionRow = typeof subscriptions.$inferSelect
 
 /** Asks the stores about every subscription that is due. Several processes may run it at once. */
 export async function recheckDueSubscriptions(

@@ -1,19 +1,25 @@
 import { receiptRequestSchema, receiptResponseSchema, type ReceiptRequest } from '@keyhako/core'
+import { millisecondsInMinute } from 'date-fns/constants'
 import type { FastifyBaseLogger } from 'fastify'
 import { BEARER_SECURITY, createAuthenticationHook } from '../auth/authenticate'
 import { consumeRateLimit } from '../auth/rate-limits'
 import { describeError } from '../describe-error'
 import { ApiError } from '../http/api-error'
 import type { RouteRegistrar } from '../http/api-server'
+import { schedulePeriodicTask } from '../periodic-task'
 import type { ServerServices } from '../services'
 import { InvalidReceiptError } from './invalid-receipt-error'
-import { registerRecheckTimer } from './recheck-timer'
+import { recheckDueSubscriptions } from './recheck'
 import type { SubscriptionStatus } from './services'
 import { createStoreCallContext } from './store-call-context'
 import { redeemSubscription } from './subscriptions'
 
 export const registerBillingRoutes: RouteRegistrar = (server, services) => {
-  registerRecheckTimer(server, services)
+  schedulePeriodicTask(server, {
+    name: 'Recheck of due subscriptions',
+    intervalMs: millisecondsInMinute,
+    runTask: (stopSignal) => recheckDueSubscriptions(services, server.log, stopSignal)
+  })
 
   server.post(
     '/billing/receipt',

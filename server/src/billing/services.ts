@@ -1,6 +1,5 @@
 import type { StoreName } from '@keyhako/core'
 import type { FastifyBaseLogger } from 'fastify'
-import type { Operator } from '../pages/operator'
 
 /** A store's current record of one subscription. */
 export interface SubscriptionStatus {
@@ -32,6 +31,4 @@ export interface StoreClient {
 export interface BillingServices {
   /** A store without settings has no client. */
   storeClients: Partial<Record<StoreName, StoreClient>>
-  /** Named on the pages that the stores require. */
-  operator: Operator
 }

@@ -1,8 +1,7 @@
 import { createPrivateKey, X509Certificate, type KeyObject } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { z } from 'zod'
-import { readOperator } from '../pages/operator'
-import { parseSettings } from '../settings'
+import { combineSettingsSchemas, createOptionalSettingsSchema } from '../settings'
 import { createAppStoreClient } from './app-store-client'
 import type { ServiceAccount } from './google-access-token'
 import { createGooglePlayClient } from './google-play-client'
@@ -19,8 +18,8 @@ const serviceAccountSchema = z.object({
 const appStoreSettingsSchema = z.object({
   APP_STORE_API_URL: urlSchema,
   APP_STORE_SANDBOX_API_URL: urlSchema,
-  APP_STORE_ISSUER_ID: z.string().trim(),
-  APP_STORE_KEY_ID: z.string().trim(),
+  APP_STORE_ISSUER_ID: z.string(),
+  APP_STORE_KEY_ID: z.string(),
   APP_STORE_PRIVATE_KEY_FILE: createFileSchema('an EC private key (.p8)', (contents) =>
     parsePrivateKey(contents, 'ec')
   ),
@@ -38,37 +37,35 @@ const googlePlaySettingsSchema = z.object({
   )
 })
 
-/** A store with none of its settings is off. One with only some of them is an error. */
-export function createBillingServices(environment: NodeJS.ProcessEnv): BillingServices {
-  const storeClients: BillingServices['storeClients'] = {}
+export const billingSettingsSchema = combineSettingsSchemas({
+  appStore: createOptionalSettingsSchema(appStoreSettingsSchema),
+  googlePlay: createOptionalSettingsSchema(googlePlaySettingsSchema)
+})
 
-  if (hasAnySetting(appStoreSettingsSchema, environment)) {
-    const settings = parseSettings(appStoreSettingsSchema, environment)
+export function createBillingServices({
+  appStore,
+  googlePlay
+}: z.infer<typeof billingSettingsSchema>): BillingServices {
+  const storeClients: BillingServices['storeClients'] = {}
+  if (appStore) {
     storeClients.apple = createAppStoreClient({
       apiUrls: {
-        Production: settings.APP_STORE_API_URL,
-        Sandbox: settings.APP_STORE_SANDBOX_API_URL
+        Production: appStore.APP_STORE_API_URL,
+        Sandbox: appStore.APP_STORE_SANDBOX_API_URL
       },
-      issuerId: settings.APP_STORE_ISSUER_ID,
-      keyId: settings.APP_STORE_KEY_ID,
-      privateKey: settings.APP_STORE_PRIVATE_KEY_FILE,
-      rootCertificate: settings.APP_STORE_ROOT_CERTIFICATE_FILE
+      issuerId: appStore.APP_STORE_ISSUER_ID,
+      keyId: appStore.APP_STORE_KEY_ID,
+      privateKey: appStore.APP_STORE_PRIVATE_KEY_FILE,
+      rootCertificate: appStore.APP_STORE_ROOT_CERTIFICATE_FILE
     })
   }
-
-  if (hasAnySetting(googlePlaySettingsSchema, environment)) {
-    const settings = parseSettings(googlePlaySettingsSchema, environment)
+  if (googlePlay) {
     storeClients.google = createGooglePlayClient({
-      apiUrl: settings.GOOGLE_PLAY_API_URL,
-      serviceAccount: settings.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE
+      apiUrl: googlePlay.GOOGLE_PLAY_API_URL,
+      serviceAccount: googlePlay.GOOGLE_PLAY_SERVICE_ACCOUNT_FILE
     })
   }
-
-  return { storeClients, operator: readOperator(environment) }
-}
-
-function hasAnySetting(schema: z.ZodObject, environment: NodeJS.ProcessEnv): boolean {
-  return Object.keys(schema.shape).some((name) => environment[name])
+  return { storeClients }
 }
 
 /** A setting that holds a file's path, and parses to the file's contents. */

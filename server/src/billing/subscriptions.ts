@@ -1,18 +1,18 @@
 import type { ReceiptResponse, StoreName } from '@keyhako/core'
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants'
 import { and, eq, gt, max, not } from 'drizzle-orm'
-import { runTransaction } from '../database/transaction'
+import { lockUser, lockUserIfExists } from '../auth/lock-user'
 import { users } from '../auth/tables'
 import type { Database, Transaction } from '../database/connection'
+import { runTransaction } from '../database/transaction'
 import { ApiError } from '../http/api-error'
 import type { SubscriptionStatus } from './services'
-import { subscriptions } from './tables'
+import { subscriptions, type SubscriptionRow } from './tables'
 
-const HOUR_MS = 60 * 60 * 1000
-const ACTIVE_CHECK_INTERVAL_MS = 24 * HOUR_MS
+const ACTIVE_CHECK_INTERVAL_MS = millisecondsInDay
 /** Shorter, so that premium returns soon after a late payment. */
-const INACTIVE_CHECK_INTERVAL_MS = HOUR_MS
+const INACTIVE_CHECK_INTERVAL_MS = millisecondsInHour
 
-type SubscriptionRow = typeof subscriptions.$inferSelect
 type Ownership = Pick<SubscriptionRow, 'store' | 'subscriptionId' | 'userId'>
 
 /** Binds a verified subscription to the user, saves its status, and returns the user's premium. */
@@ -56,17 +56,21 @@ function getNextCheckTime({ activeUntil, canRenew }: SubscriptionStatus, now: Da
 }
 
 /** Inserts the row unless it exists, and returns its actual owner. */
-async function bindSubscription(database: Database, ownership: Ownership): Promise<Ownership> {
-  const [row] = await database
-    .insert(subscriptions)
-    .values(ownership)
-    // The no-op update makes RETURNING yield the existing row, also one inserted concurrently.
-    .onConflictDoUpdate({
-      target: [subscriptions.store, subscriptions.subscriptionId],
-      set: { store: ownership.store }
-    })
-    .returning()
-  return row!
+function bindSubscription(database: Database, ownership: Ownership): Promise<Ownership> {
+  return runTransaction(database, async (transaction) => {
+    // The account can be deleted while the store is answering.
+    await lockUser(transaction, ownership.userId)
+    const [row] = await transaction
+      .insert(subscriptions)
+      .values(ownership)
+      // The no-op update makes RETURNING yield the existing row, also one inserted concurrently.
+      .onConflictDoUpdate({
+        target: [subscriptions.store, subscriptions.subscriptionId],
+        set: { store: ownership.store }
+      })
+      .returning()
+    return row!
+  })
 }
 
 function updateSubscription(
@@ -77,7 +81,7 @@ function updateSubscription(
 ): Promise<ReceiptResponse> {
   return runTransaction(database, async (transaction) => {
     // The lock serializes updates to one user's subscriptions, so that the aggregate sees them all.
-    await transaction.select().from(users).where(eq(users.id, userId)).for('no key update')
+    await lockUserIfExists(transaction, userId)
     await transaction
       .update(subscriptions)
       .set(fields)

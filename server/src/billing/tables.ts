@@ -23,3 +23,4 @@ export const subscriptions = pgTable(
     index('subscriptions_next_check_at_index').on(table.nextCheckAt)
   ]
 )
+export type SubscriptionRow = typeof subscriptions.$inferSelect

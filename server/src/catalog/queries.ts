@@ -1,16 +1,12 @@
 import { POPULAR_LIST_SIZE, type CatalogResponse, type PopularResponse } from '@keyhako/core'
-import { and, count, desc, eq, getTableColumns, gt, lte, not, sql } from 'drizzle-orm'
+import { and, count, desc, eq, getTableColumns, gt, lte, not } from 'drizzle-orm'
 import type { Database } from '../database/connection'
+import { INITIAL_CURSOR, formatCursor } from '../database/cursor'
 import { catalogSongs, popularEntries } from './tables'
 
 export const CATALOG_PAGE_SIZE = 2_000
 
-const INITIAL_CURSOR = '1970-01-01T00:00:00.000000Z'
-
 const { source, ...publicColumns } = getTableColumns(catalogSongs)
-
-/** Formatted by PostgreSQL, because a `Date` would drop the cursor's microseconds. */
-const isoUpdatedAt = sql<string>`to_char(${catalogSongs.updatedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')`
 
 /** The songs changed after `cursor`, oldest change first. Deleted songs are included. */
 export async function readCatalogPage(
@@ -18,7 +14,7 @@ export async function readCatalogPage(
   cursor = INITIAL_CURSOR
 ): Promise<CatalogResponse> {
   const rows = await database
-    .select({ ...publicColumns, updatedAt: isoUpdatedAt })
+    .select({ ...publicColumns, updatedAt: formatCursor(catalogSongs.updatedAt) })
     .from(catalogSongs)
     .where(gt(catalogSongs.updatedAt, cursor))
     .orderBy(catalogSongs.updatedAt)

@@ -1,14 +1,10 @@
 import etag from '@fastify/etag'
-import { catalogResponseSchema, popularResponseSchema, timestampSchema } from '@keyhako/core'
-import { z } from 'zod'
+import { catalogQuerySchema, catalogResponseSchema, popularResponseSchema } from '@keyhako/core'
 import type { ApiServer, RouteRegistrar } from '../http/api-server'
 import { readCatalogPage, readPopularList } from './queries'
 
 /** A cache may store a reply, and must revalidate it with its ETag. */
 const CACHE_CONTROL = 'public, no-cache'
-
-/** A cursor is in UTC. PostgreSQL rejects some of the offsets and precisions of ISO 8601. */
-const cursorSchema = timestampSchema.max(30).endsWith('Z')
 
 export const registerCatalogRoutes: RouteRegistrar = (server, { database, getNow }) => {
   // The scope keeps ETags off the routes that carry personal data.
@@ -21,7 +17,7 @@ export const registerCatalogRoutes: RouteRegistrar = (server, { database, getNow
       {
         schema: {
           summary: 'Read one page of the songs changed after a cursor',
-          querystring: z.object({ updatedAfter: cursorSchema.or(z.literal('')).optional() }),
+          querystring: catalogQuerySchema,
           response: { 200: catalogResponseSchema }
         }
       },

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { inArray } from 'drizzle-orm'
-import { runTransaction } from '../database/transaction'
 import type { Database } from '../database/connection'
+import { runTransaction } from '../database/transaction'
 import { RANKING_FILE_FORMAT, SONG_FILE_FORMAT } from '../operator/file-formats'
 import { readRows, type FileFormat } from '../operator/read-rows'
 import {

@@ -1,5 +1,4 @@
 import { z } from 'zod'
-import { ApiError } from '../http/api-error'
 import type { RouteRegistrar } from '../http/api-server'
 
 const healthResponseSchema = z.object({ status: z.literal('ok') })
@@ -11,11 +10,7 @@ export const registerHealthRoutes: RouteRegistrar = (server, { database }) => {
       schema: { summary: 'Check that PostgreSQL answers', response: { 200: healthResponseSchema } }
     },
     async () => {
-      try {
-        await database.execute('select 1')
-      } catch {
-        throw new ApiError('service_unavailable', 'PostgreSQL is not answering')
-      }
+      await database.execute('select 1')
       return { status: 'ok' as const }
     }
   )

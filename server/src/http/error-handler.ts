@@ -1,5 +1,6 @@
 import { ERROR_STATUS, type ErrorCode, type ErrorResponse } from '@keyhako/core'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { isDatabaseUnavailable } from '../database/availability'
 import { describeError } from '../describe-error'
 import { ApiError } from './api-error'
 
@@ -20,6 +21,10 @@ export function handleError(
   } else if (error.statusCode !== undefined && error.statusCode < 500) {
     const code = CLIENT_ERROR_CODES[error.statusCode] ?? 'invalid_request'
     sendError(reply, new ApiError(code, error.message.slice(0, MAX_MESSAGE_LENGTH)))
+  } else if (isDatabaseUnavailable(error)) {
+    const { message, code } = describeError(error)
+    request.log.error({ error: { message, code } }, 'PostgreSQL is unavailable')
+    sendError(reply, new ApiError('service_unavailable', 'The database is unavailable'))
   } else {
     request.log.error({ error: describeError(error) }, 'Request failed')
     sendError(reply, new ApiError('internal_error', 'The server could not complete the request'))

@@ -6,7 +6,7 @@ import { MAX_TABLE_BYTES } from '@keyhako/core'
 import { closeDatabase, openDatabase } from '../database/connection'
 import { describeError } from '../describe-error'
 import { runCommand } from '../run-command'
-import { databaseSettingsSchema, parseSettings } from '../settings'
+import { databaseSettingsSchema, parseSettings, readEnvironment } from '../settings'
 import { formatImportResult } from './format-result'
 import { importRanking, importSongs } from './import-file'
 
@@ -54,9 +54,8 @@ async function runCatalogImport(): Promise<void> {
   // Typed without the "--" separator, --dry-run goes to npm, which passes it on as this variable.
   const options = { isDryRun: values['dry-run'] ?? process.env.npm_config_dry_run === 'true' }
   const bytes = await readInputFile(path)
-  const database = await openDatabase(
-    parseSettings(databaseSettingsSchema, process.env).DATABASE_URL
-  )
+  const { DATABASE_URL } = parseSettings(databaseSettingsSchema, readEnvironment())
+  const database = await openDatabase(DATABASE_URL)
   try {
     const result = await importFile(database, bytes, options)
     const output = formatImportResult(result, options)

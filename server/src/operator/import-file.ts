@@ -1,6 +1,6 @@
-import { runTransaction } from '../database/transaction'
 import { lockCatalog } from '../catalog/lock'
 import type { Database, Transaction } from '../database/connection'
+import { runTransaction } from '../database/transaction'
 import { RANKING_FILE_FORMAT, SONG_FILE_FORMAT } from './file-formats'
 import type { ImportPlan } from './import-plan'
 import { planRankingImport } from './plan-ranking'

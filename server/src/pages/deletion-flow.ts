@@ -5,12 +5,10 @@ import {
   type Language,
   type SignInAddress
 } from '@keyhako/core'
-import { eq } from 'drizzle-orm'
 import type { FastifyBaseLogger } from 'fastify'
 import { deleteAccount } from '../auth/accounts'
 import { requestCode } from '../auth/request-code'
-import { signIn } from '../auth/sign-in'
-import { users } from '../auth/tables'
+import { runWithVerifiedCode } from '../auth/verify-code'
 import { describeError } from '../describe-error'
 import { ApiError } from '../http/api-error'
 import type { ServerServices } from '../services'
@@ -52,7 +50,7 @@ export async function submitDeletionStep(
     await requestCode(services, { ...signInAddress, language }, callerNetwork, logger)
     return { step: 'code', address }
   } catch (error) {
-    if (error instanceof ApiError) return { step, address, error: toDeletionError(error) }
+    if (error instanceof ApiError) return { step, address, error: getDeletionError(error) }
     logger.error({ error: describeError(error) }, 'Account deletion failed')
     return { step, address, error: { reason: 'unavailable' } }
   }
@@ -67,11 +65,11 @@ async function confirmDeletion(
   const code = signInCodeSchema.safeParse(submission.code).data
   if (!code) return { step: 'code', address, error: { reason: 'invalidCode' } }
 
-  // Counted first, because signIn creates a missing account. Only a valid code reveals the result.
-  const accountCount = await services.database.$count(users, eq(users.address, address))
-  const { profile } = await signIn(services, { ...signInAddress, code }, submission.callerNetwork)
-  await deleteAccount(services, profile.id)
-  return { step: accountCount > 0 ? 'deleted' : 'notFound', address }
+  const attempt = { address, code, callerNetwork: submission.callerNetwork }
+  const hadAccount = await runWithVerifiedCode(services, attempt, (transaction) =>
+    deleteAccount(transaction, services.authSecret, { address })
+  )
+  return { step: hadAccount ? 'deleted' : 'notFound', address }
 }
 
 function parseAddress({ sms }: ServerServices, text: string): SignInAddress | null {
@@ -81,7 +79,7 @@ function parseAddress({ sms }: ServerServices, text: string): SignInAddress | nu
   return phone && sms ? { phone } : null
 }
 
-function toDeletionError({ code, retryAfterSeconds }: ApiError): DeletionError {
+function getDeletionError({ code, retryAfterSeconds }: ApiError): DeletionError {
   if (retryAfterSeconds !== undefined) return { reason: 'rateLimited', retryAfterSeconds }
   return { reason: code === 'invalid_code' ? 'invalidCode' : 'unavailable' }
 }

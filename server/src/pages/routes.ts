@@ -1,4 +1,5 @@
 import formbody from '@fastify/formbody'
+import helmet from '@fastify/helmet'
 import { PAGE_PATHS } from '@keyhako/core'
 import type { FastifyReply } from 'fastify'
 import { z } from 'zod'
@@ -12,17 +13,21 @@ import { sendPage } from './layout'
 const deletionFormSchema = z.object({ address: z.string(), code: z.string().optional() })
 
 export const registerPageRoutes: RouteRegistrar = (server, services) => {
+  // The scope keeps the form parser and the browser headers away from the JSON routes.
+  server.register(async (scope: ApiServer) => {
+    await scope.register(formbody)
+    await scope.register(helmet)
+    registerPolicyRoutes(scope, services)
+    registerDeletionRoutes(scope, services)
+  })
+}
+
+const registerPolicyRoutes: RouteRegistrar = (server, services) => {
   for (const name of ['terms', 'privacy'] as const) {
     server.get(PAGE_PATHS[name], { schema: { hide: true } }, async (request, reply) =>
       sendPage(reply, { name, language: selectLanguage(request), operator: services.operator })
     )
   }
-
-  // The scope keeps the form parser away from the JSON routes.
-  server.register(async (scope: ApiServer) => {
-    await scope.register(formbody)
-    registerDeletionRoutes(scope, services)
-  })
 }
 
 const registerDeletionRoutes: RouteRegistrar = (server, services) => {

@@ -1,6 +1,6 @@
 import { modelReplySchema, type SuggestionPrompt } from '@keyhako/core'
 import { z } from 'zod'
-import { describeError } from '../describe-error'
+import { fetchText } from '../http/fetch-text'
 import type { LanguageModel } from './services'
 
 interface ChatCompletionsSettings {
@@ -10,8 +10,6 @@ interface ChatCompletionsSettings {
   apiKey?: string
 }
 
-/** A batch is about 3 KB. The rest is room for a model that also returns its reasoning. */
-const MAX_RESPONSE_BYTES = 256 * 1024
 const INCOMPLETE_FINISH_REASONS = ['length', 'content_filter']
 
 const { $schema, ...replyJsonSchema } = z.toJSONSchema(modelReplySchema)
@@ -39,12 +37,10 @@ export function createChatCompletionsModel({
   return {
     async completePrompt(prompt, signal) {
       const body = JSON.stringify(buildRequestBody(model, prompt))
-      const response = await sendRequest(url, { method: 'POST', headers, body, signal })
-      if (!response.ok) {
-        await response.body?.cancel()
-        throw new Error(`The server at LLM_BASE_URL answered HTTP ${response.status}`)
-      }
-      return extractContent(await readBoundedText(response))
+      const endpointName = 'LLM_BASE_URL'
+      return extractContent(
+        await fetchText({ endpointName, url, method: 'POST', headers, body, signal })
+      )
     }
   }
 }
@@ -62,30 +58,6 @@ function buildRequestBody(model: string, { instructions, data }: SuggestionPromp
       json_schema: { name: 'song_suggestions', strict: true, schema: replyJsonSchema }
     }
   }
-}
-
-async function sendRequest(url: URL, request: RequestInit): Promise<Response> {
-  try {
-    // A redirect would send a singer's history to an address that the operator did not set.
-    return await fetch(url, { ...request, redirect: 'manual' })
-  } catch (error) {
-    // A network error's own message is only "fetch failed".
-    if (!(error instanceof TypeError)) throw error
-    throw new Error(`Cannot reach LLM_BASE_URL: ${describeError(error.cause).message}`)
-  }
-}
-
-async function readBoundedText(response: Response): Promise<string> {
-  const chunks: Uint8Array[] = []
-  let byteCount = 0
-  for await (const chunk of response.body ?? []) {
-    byteCount += chunk.length
-    if (byteCount > MAX_RESPONSE_BYTES) {
-      throw new Error(`The server at LLM_BASE_URL sent more than ${MAX_RESPONSE_BYTES} bytes`)
-    }
-    chunks.push(chunk)
-  }
-  return Buffer.concat(chunks).toString()
 }
 
 function extractContent(responseText: string): string | null {

@@ -7,11 +7,11 @@ import {
   type AiUsage
 } from '@keyhako/core'
 import { and, eq, lte } from 'drizzle-orm'
-import { runTransaction } from '../database/transaction'
 import { getAccountFields } from '../auth/accounts'
 import { lockUser } from '../auth/lock-user'
 import { users } from '../auth/tables'
 import type { Database, Transaction } from '../database/connection'
+import { runTransaction } from '../database/transaction'
 import { ApiError } from '../http/api-error'
 import { aiReservations } from './tables'
 

@@ -1,16 +1,25 @@
 import { MAX_PULL_ROWS } from '@keyhako/core'
-import { and, count, eq, gt, max, sql } from 'drizzle-orm'
+import { count, eq, sql } from 'drizzle-orm'
 import { getAccountFields } from '../auth/accounts'
 import { createUnauthorizedError } from '../auth/authenticate'
 import { users } from '../auth/tables'
+import { INITIAL_CURSOR, formatCursor } from '../database/cursor'
 import type { ServerServices } from '../services'
-import { ROWS_JSON_AGGREGATE, serializePullResponse } from './changes-json'
-import { syncEpoch, syncedRows } from './tables'
-
-const INITIAL_CURSOR = new Date(0).toISOString()
+import { ROWS_JSON_AGGREGATE, serializePullResponse, type TableJson } from './changes-json'
+import { syncEpoch } from './tables'
 
 /** Reads one page of the rows stored after `since`, as the JSON of a `PullResponse`. */
 type ChangeReader = (userId: string, since: string | undefined) => Promise<string>
+
+/**
+ * The subquery hides the limit from the planner, which then reads the index in order and stops.
+ * Given a constant, it expects an average account, and sorts all remaining rows for every page.
+ */
+const PAGE_SUBQUERY = sql`(
+  select table_name, stored_at, content from synced_rows
+  where user_id = ${sql.placeholder('userId')} and stored_at > ${sql.placeholder('cursor')}
+  order by stored_at limit (select ${MAX_PULL_ROWS}::integer)
+) page`
 
 export function createChangeReader({ database, getNow }: ServerServices): ChangeReader {
   const selectAccount = database
@@ -19,38 +28,26 @@ export function createChangeReader({ database, getNow }: ServerServices): Change
     .where(eq(users.id, sql.placeholder('userId')))
     .prepare('select_sync_account')
 
-  const page = database
-    .select()
-    .from(syncedRows)
-    .where(
-      and(
-        eq(syncedRows.userId, sql.placeholder('userId')),
-        gt(syncedRows.storedAt, sql.placeholder('cursor'))
-      )
-    )
-    .orderBy(syncedRows.storedAt)
-    .limit(MAX_PULL_ROWS)
-    .as('page')
-
   const selectTables = database
     .select({
-      tableName: page.tableName,
+      tableName: sql<TableJson['tableName']>`table_name`,
       rowsJson: ROWS_JSON_AGGREGATE,
       rowCount: count(),
-      // Formatted by PostgreSQL, because a Date would drop the microseconds.
-      cursor: sql<string>`to_char(max(stored_at) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')`
+      cursor: formatCursor(sql`max(stored_at)`)
     })
-    .from(page)
-    .groupBy(page.tableName)
-    .orderBy(max(page.storedAt))
+    .from(PAGE_SUBQUERY)
+    .groupBy(sql`table_name`)
+    .orderBy(sql`max(stored_at)`)
     .prepare('select_synced_rows')
 
   return async (userId, since) => {
-    const [account] = await selectAccount.execute({ userId })
+    const cursor = since || INITIAL_CURSOR
+    const [[account], tables] = await Promise.all([
+      selectAccount.execute({ userId }),
+      selectTables.execute({ userId, cursor })
+    ])
     if (!account) throw createUnauthorizedError()
 
-    const cursor = since || INITIAL_CURSOR
-    const tables = await selectTables.execute({ userId, cursor })
     return serializePullResponse(tables, {
       lastPulledAt: tables.at(-1)?.cursor ?? cursor,
       hasMore: tables.reduce((sum, table) => sum + table.rowCount, 0) === MAX_PULL_ROWS,

@@ -7,22 +7,14 @@ import {
 } from '@keyhako/core'
 import type { FastifyReply } from 'fastify'
 import { BEARER_SECURITY, createAuthenticationHook } from '../auth/authenticate'
-import type { ApiServer, RouteRegistrar } from '../http/api-server'
+import type { RouteRegistrar } from '../http/api-server'
 import { createChangeReader } from './pull'
 import { pushChanges } from './push'
-import { registerPushBodyParser } from './push-body-parser'
 
 /** A smaller reply fits in TCP's initial window, so compressing it saves no round trip. */
 const MIN_COMPRESSED_PULL_BYTES = 8 * 1024
 
 export const registerSyncRoutes: RouteRegistrar = (server, services) => {
-  server.register(async (scope: ApiServer) => {
-    registerPushBodyParser(scope)
-    registerPullAndPushRoutes(scope, services)
-  })
-}
-
-const registerPullAndPushRoutes: RouteRegistrar = (server, services) => {
   const readChanges = createChangeReader(services)
   const onRequest = createAuthenticationHook(services)
 
@@ -58,10 +50,7 @@ const registerPullAndPushRoutes: RouteRegistrar = (server, services) => {
   )
 }
 
+/** A Buffer bypasses the response serializer. */
 function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
-  // A phone's HTTP cache would otherwise keep memos after sign-out and account deletion.
-  return reply
-    .header('cache-control', 'no-store')
-    .type('application/json; charset=utf-8')
-    .send(Buffer.from(json))
+  return reply.type('application/json; charset=utf-8').send(Buffer.from(json))
 }

@@ -5,7 +5,6 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { startTemporaryServer } from '../../../dev/server/temporary-server'
 import { buildServer } from '../../../server/src/app'
 import { users } from '../../../server/src/auth/tables'
-import { readOperator } from '../../../server/src/pages/operator'
 import { createSignedInUser } from '../../shared/accounts'
 
 let api
@@ -59,7 +58,7 @@ describe.each(Object.values(PAGE_PATHS))('GET %s', (path) => {
   })
 
   test('names the operator, as text', async () => {
-    const operator = readOperator({ OPERATOR_NAME: 'A & <B>', OPERATOR_EMAIL: 'help@example.com' })
+    const operator = { name: 'A & <B>', email: 'help@example.com' }
     const { body } = await injectWithServices({ operator }, path)
     expect(body).toContain('A &amp; &lt;B&gt;')
     expect(body).toContain('mailto:help@example.com')

@@ -111,7 +111,7 @@ describe('suggestions', () => {
     ['timeZone', 'Mars/Olympus'],
     ['range', { low: 67, high: 48 }],
     ['performances', Array(31).fill({ title: 'A', artist: 'B', rating: 3, tags: [] })],
-    ['excludedCatalogIds', Array(500_000).fill(0)]
+    ['excludedCatalogIds', Array(10_001).fill(0)]
   ])('an invalid %s answers 400 and names the field', async (field, value) => {
     const response = await requestSuggestions(await createUser(), { [field]: value })
     expect(response.statusCode).toBe(400)

@@ -1,6 +1,8 @@
 import { MAX_PULL_ROWS } from '@keyhako/core'
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { startTemporaryServer } from '../../../dev/server/temporary-server'
+import { runTransaction } from '../../../server/src/database/transaction'
+import { createChangeReader } from '../../../server/src/sync/pull'
 import { createSignedInUser } from '../../shared/accounts'
 import {
   EARLIER,
@@ -171,6 +173,33 @@ describe('the cursor', () => {
         .sort()
     expect([firstPage.hasMore, secondPage.hasMore]).toEqual([true, false])
     expect(getIds([firstPage.changes, secondPage.changes])).toEqual(getIds(batches))
+  })
+
+  test('reads only one page of an account that is much larger than the average', async () => {
+    const insertRows = (usersQuery, rowCount) =>
+      runQuery(`
+        with owners as (${usersQuery})
+        insert into synced_rows (user_id, table_name, id, updated_at, stored_at, content)
+        select id, 'moodTags', gen_random_uuid(), now(), to_timestamp(row_number), '{}'
+        from generate_series(1, ${rowCount}) row_number, owners order by row_number`)
+    await insertRows(
+      'insert into users (address) select gen_random_uuid() from generate_series(1, 200) returning id',
+      50
+    )
+    await runQuery('analyze synced_rows')
+    await insertRows(`select '${user.userId}'::uuid as id`, 3 * MAX_PULL_ROWS)
+
+    await runTransaction(api.services.database, async (transaction) => {
+      async function countRowsRead() {
+        const { rows } = await transaction.execute(`
+          select seq_tup_read + idx_tup_fetch as row_count
+          from pg_stat_xact_user_tables where relname = 'synced_rows'`)
+        return Number(rows[0].row_count)
+      }
+      const initialCount = await countRowsRead()
+      await createChangeReader({ ...api.services, database: transaction })(user.userId)
+      expect((await countRowsRead()) - initialCount).toBe(MAX_PULL_ROWS)
+    })
   })
 
   test('epoch changes only when the operator changes it', async () => {

@@ -1,8 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { describe, expect, test } from 'vitest'
-import { createBillingServices } from '../../../../server/src/billing/settings'
-import { setUpBillingFixture } from './support/billing-fixture'
+import { createReleaseBilling, setUpBillingFixture } from './support/billing-fixture'
 
 const fixture = setUpBillingFixture()
 
@@ -14,16 +13,14 @@ describe('the store settings', () => {
   }
 
   test('enable each store independently', () => {
-    const { storeClients } = createBillingServices(fixture.google.settings)
+    const { storeClients } = createReleaseBilling(fixture.google.settings)
     expect(Object.keys(storeClients)).toEqual(['google'])
   })
 
   test.each(['apple', 'google'])('of %s name whichever one is missing', (store) => {
     const { settings } = fixture[store]
     for (const name of Object.keys(settings)) {
-      expect(() => createBillingServices({ ...settings, [name]: '' })).toThrow(
-        `${name}: is not set`
-      )
+      expect(() => createReleaseBilling({ ...settings, [name]: '' })).toThrow(`${name}: is not set`)
     }
   })
 
@@ -34,8 +31,8 @@ describe('the store settings', () => {
   ])('report a malformed %s without quoting it', async (name) => {
     const path = await writeTemporaryFile('secret')
     const settings = { ...fixture.apple.settings, ...fixture.google.settings, [name]: path }
-    expect(() => createBillingServices(settings)).toThrow(`${name}: cannot read`)
-    expect(() => createBillingServices(settings)).not.toThrow('secret')
+    expect(() => createReleaseBilling(settings)).toThrow(`${name}: cannot read`)
+    expect(() => createReleaseBilling(settings)).not.toThrow('secret')
   })
 
   test.each(['APP_STORE_PRIVATE_KEY_FILE', 'GOOGLE_PLAY_SERVICE_ACCOUNT_FILE'])(
@@ -44,7 +41,7 @@ describe('the store settings', () => {
       const settings = { ...fixture.apple.settings, ...fixture.google.settings }
       const text = await readFile(settings[name], 'utf8')
       const path = await writeTemporaryFile(`\uFEFF${text.replaceAll('\n', '\r\n')}`)
-      expect(() => createBillingServices({ ...settings, [name]: path })).not.toThrow()
+      expect(() => createReleaseBilling({ ...settings, [name]: path })).not.toThrow()
     }
   )
 })

@@ -7,7 +7,11 @@ import { afterAll, beforeAll, beforeEach } from 'vitest'
 import { startTemporaryServer } from '../../../../../dev/server/temporary-server'
 import { users } from '../../../../../server/src/auth/tables'
 import { recheckDueSubscriptions } from '../../../../../server/src/billing/recheck'
-import { createBillingServices } from '../../../../../server/src/billing/settings'
+import {
+  billingSettingsSchema,
+  createBillingServices
+} from '../../../../../server/src/billing/settings'
+import { parseSettings } from '../../../../../server/src/settings'
 import { createSignedInUser } from '../../../../shared/accounts'
 import { startFakeAppStore } from './fake-app-store'
 import { startFakeGooglePlay } from './fake-google-play'
@@ -21,6 +25,10 @@ export function getDayTime(dayIndex) {
 
 export function getPremiumUntilDay(dayIndex) {
   return { premium: true, premiumUntil: getDayTime(dayIndex).toISOString() }
+}
+
+export function createReleaseBilling(environment) {
+  return createBillingServices(parseSettings(billingSettingsSchema, environment))
 }
 
 /** Registers hooks that run the API with the release store clients, pointed at loopback stores. */
@@ -64,7 +72,7 @@ export function setUpBillingFixture() {
     fixture.directory = await mkdtemp(join(tmpdir(), 'keyhako-billing-'))
     fixture.apple = await startFakeAppStore(fixture.directory, getNow)
     fixture.google = await startFakeGooglePlay(fixture.directory, getNow)
-    const services = createBillingServices({
+    const services = createReleaseBilling({
       ...fixture.apple.settings,
       ...fixture.google.settings
     })
