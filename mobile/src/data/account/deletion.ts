@@ -1,5 +1,4 @@
 import { pullResponseSchema } from '@keyhako/core'
-import { hasErrorCode } from '../api-client'
 import type { BaseStores } from '../base-stores'
 import { shareInFlight } from '../share-in-flight'
 import type { SyncStore } from '../sync/sync-store'
@@ -9,7 +8,7 @@ import type { SessionStore } from './session-store'
 const FINAL_CURSOR = '2999-12-31T23:59:59Z'
 
 /**
- * Only 'deleted' erases the phone. With 'unconfirmed' the request was sent and no reply came. With
+ * Only 'deleted' erases the phone. With 'unconfirmed' the request was sent and may have worked. With
  * 'signedOut' the session had ended before the request.
  */
 export type DeletionOutcome = 'deleted' | 'failed' | 'unconfirmed' | 'signedOut'
@@ -54,19 +53,17 @@ export function createDeletionActions(
       return 'deleted'
     } catch (error) {
       diagnostics.logError('account.delete', error)
-      return classifyFailure(error)
+      return classifyFailure()
     } finally {
       isRequestInFlight = false
     }
   }
 
-  function classifyFailure(error: unknown): DeletionOutcome {
+  function classifyFailure(): DeletionOutcome {
     const { status } = sessionStore.state.getState()
     if (status === 'accountDeleted') return 'deleted'
     if (status === 'sessionLost') return 'signedOut'
-    return status === 'deletionRequested' && hasErrorCode(error, 'offline')
-      ? 'unconfirmed'
-      : 'failed'
+    return status === 'deletionRequested' ? 'unconfirmed' : 'failed'
   }
 
   async function deleteAccount(): Promise<DeletionOutcome> {

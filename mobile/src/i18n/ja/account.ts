@@ -57,7 +57,7 @@ export const account: JapaneseStrings<typeof english> = {
     server: 'サーバーで問題が起きました。あとでお試しください。'
   },
   range: {
-    title: 'どちらの音域を使いますか？',
+    title: '使う音域を選択',
     phone: 'この端末',
     account: 'アカウント',
     keepPhone: 'この端末の音域を使う',
