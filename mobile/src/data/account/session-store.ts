@@ -23,7 +23,7 @@ const storedAccountSchema = z.object({
   status: activeStatusSchema.or(endedStatusSchema)
 })
 
-export interface AccountState {
+interface AccountState {
   /** The server-owned fields of the signed-in account. Null for a guest. */
   signedInAccount: AccountFields | null
   /** The e-mail address or phone number of the account that owns this phone's rows. */

@@ -10,9 +10,9 @@ import { getSyncContext } from './sync-context'
 import { openSyncCursor, type SyncCursor } from './sync-cursor'
 import { SyncRunner, type SyncProgress } from './sync-runner'
 
-export type SyncFailure = 'offline' | 'server' | 'storage'
+type SyncFailure = 'offline' | 'server' | 'storage'
 
-export interface SyncState {
+interface SyncState {
   isSyncing: boolean
   /** Set only while a transfer takes more than one request. */
   progress: SyncProgress | null
