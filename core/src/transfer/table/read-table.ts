@@ -1,4 +1,4 @@
-import { decodeText } from './decode-text'
+import Encoding from 'encoding-japanese'
 import { detectDelimiter } from './delimiter'
 import { detectBinaryFormat, detectTextFormat } from './file-format'
 import { parseRows } from './parse-rows'
@@ -9,6 +9,8 @@ import {
   type Table,
   type TableFailure
 } from './table'
+
+const BYTE_ORDER_MARKS = /^\uFEFF+/
 
 /** Excel's optional first line, such as `sep=;`. */
 const DELIMITER_DECLARATION = /^"?sep=([,;|\t])"?[,;|\t ]*(?=\n|$)/i
@@ -22,8 +24,9 @@ export function readFileText(bytes: Uint8Array): FileText {
   if (binaryFormat) return { text: null, failure: binaryFormat }
   if (bytes.length > MAX_TABLE_BYTES) return { text: null, failure: 'tooLarge' }
 
-  const text = decodeText(bytes)
-  return text === null ? { text, failure: 'unknownEncoding' } : { text, failure: null }
+  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' })
+  if (text.includes('\0')) return { text: null, failure: 'unknownEncoding' }
+  return { text: text.replace(BYTE_ORDER_MARKS, ''), failure: null }
 }
 
 /** Reads a CSV or TSV file. Never throws: a refused file has `failure` set. */
@@ -38,7 +41,7 @@ export function readTableText(text: string): Table {
   const textFormat = detectTextFormat(text)
   if (textFormat) return createFailure(textFormat)
 
-  const lines = text.replace(/^\uFEFF+/, '').split(/\r\n?|\n/, MAX_TABLE_LINES + 1)
+  const lines = text.replace(BYTE_ORDER_MARKS, '').split(/\r\n?|\n/, MAX_TABLE_LINES + 1)
   if (lines.length > MAX_TABLE_LINES) return createFailure('tooLarge')
 
   const content = lines.join('\n')
