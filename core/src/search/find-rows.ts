@@ -1,5 +1,6 @@
 import { findRowAtOffset, type NameColumn, type NameTable } from './name-table'
 import type { Term } from './query-terms'
+import { findRareOffsets } from './rare-text'
 import { getExactQuality, MatchQuality, type Spelling } from './spelling'
 import { findTypoMatches } from './typos'
 
@@ -51,15 +52,31 @@ export function findBestRows(table: NameTable, term: Term, limit: number): Quali
   }
   for (const spelling of term) {
     const column = table[spelling.columnName]
-    if (spelling.typoAnchors.length === 0) {
+    if (spelling.typoAnchors.length > 0) {
+      for (const { start, quality } of findTypoMatches(column, spelling, column.text, 0)) {
+        addRow(quality, findRowAtOffset(column, start))
+      }
+      continue
+    }
+    const rareOffsets = findRareOffsets(column, spelling.text)
+    if (rareOffsets === null) {
       findExactRows(column, spelling, limit).forEach(addRow)
       continue
     }
-    for (const { start, quality } of findTypoMatches(column, spelling, column.text, 0)) {
-      addRow(quality, findRowAtOffset(column, start))
-    }
+    rareOffsets.forEach((start) => {
+      const quality = getExactQuality(column, spelling, start)
+      if (quality !== MatchQuality.none) addRow(quality, findRowAtOffset(column, start))
+    })
   }
   return qualityByRow
+}
+
+/** True if `term` allows no typo and occurs in few rows. */
+export function isRareTerm(table: NameTable, term: Term): boolean {
+  return term.every(
+    ({ columnName, text, typoAnchors }) =>
+      typoAnchors.length === 0 && findRareOffsets(table[columnName], text) !== null
+  )
 }
 
 /** The quality of the best match of `term` in one row. */

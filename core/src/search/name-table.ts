@@ -16,6 +16,8 @@ export interface NameColumn {
   /** 1 at each offset of `text` before which a space was removed. */
   spaceFlags: Uint8Array
   rowOffsets: number[]
+  /** The cache of `findRareOffsets`, newest first. */
+  recentScans: { text: string; offsets: readonly number[] }[]
 }
 
 export interface NameTable {
@@ -25,24 +27,36 @@ export interface NameTable {
   romaji: NameColumn
 }
 
-function createColumn(rows: string[]): NameColumn {
+function createColumn(): NameColumn {
+  return { text: '', spaceFlags: new Uint8Array(), rowOffsets: [], recentScans: [] }
+}
+
+function appendRows(column: NameColumn, rows: string[]): void {
   const parts = `\t\n${rows.join('\n\t\n')}\n`.split(' ')
   const text = parts.join('')
+  const baseOffset = column.text.length
 
-  const spaceFlags = new Uint8Array(text.length + 1)
-  let partEnd = 0
+  const spaceFlags = new Uint8Array(baseOffset + text.length + 1)
+  spaceFlags.set(column.spaceFlags)
+  let partEnd = baseOffset
   for (const part of parts) {
     partEnd += part.length
     spaceFlags[partEnd] = 1
   }
 
-  const rowOffsets: number[] = []
   for (let offset = 0; offset !== -1; offset = text.indexOf('\t', offset + 1))
-    rowOffsets.push(offset)
-  return { text, spaceFlags, rowOffsets }
+    column.rowOffsets.push(baseOffset + offset)
+  column.text += text
+  column.spaceFlags = spaceFlags
+  column.recentScans = []
 }
 
-export function createNameTable(names: Name[]): NameTable {
+export function createNameTable(): NameTable {
+  return { written: createColumn(), romaji: createColumn() }
+}
+
+export function appendNames(table: NameTable, names: Name[]): void {
+  if (names.length === 0) return
   const writtenRows: string[] = []
   const romajiRows: string[] = []
   for (const name of names) {
@@ -56,7 +70,8 @@ export function createNameTable(names: Name[]): NameTable {
     writtenRows.push(writtenRow)
     romajiRows.push(HIRAGANA_PATTERN.test(reading) ? romanizeKana(reading) : '')
   }
-  return { written: createColumn(writtenRows), romaji: createColumn(romajiRows) }
+  appendRows(table.written, writtenRows)
+  appendRows(table.romaji, romajiRows)
 }
 
 export function findRowAtOffset({ rowOffsets }: NameColumn, offset: number): number {

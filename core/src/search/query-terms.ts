@@ -8,9 +8,8 @@ export type Term = Spelling[]
 
 /** The words of a query, which a song can have in any order. */
 export interface WordTerms {
-  /** The rarest word. Only the songs that have it are checked for the others. */
-  selecting: Term
-  required: Term[]
+  /** The longest word first. */
+  required: [Term, ...Term[]]
   /** These only raise a song's score. */
   optional: Term[]
 }
@@ -96,7 +95,7 @@ function getWordWeight(word: string): number {
 }
 
 /** One or two letters occur inside most names, so they select only what starts with them. */
-function createSelectingTerm(word: string, tolerance: Tolerance): Term {
+function createLongestWordTerm(word: string, tolerance: Tolerance): Term {
   const term = createTerm(word, tolerance)
   if (getWordWeight(word) > 2) return term
   const minQuality = word.length === 1 ? MatchQuality.prefix : MatchQuality.wordStart
@@ -104,14 +103,16 @@ function createSelectingTerm(word: string, tolerance: Tolerance): Term {
 }
 
 export function createWordTerms(words: string[], tolerance: Tolerance): WordTerms {
-  const [rarestWord = '', ...requiredWords] = [...new Set(words)]
+  const [longestWord = '', ...otherWords] = [...new Set(words)]
     .filter((word) => !OPTIONAL_WORDS.includes(word))
     .sort((first, second) => getWordWeight(second) - getWordWeight(first))
     .slice(0, MAX_WORD_COUNT)
   const optionalWords = OPTIONAL_WORDS.filter((word) => words.includes(word))
   return {
-    selecting: createSelectingTerm(rarestWord, tolerance),
-    required: requiredWords.map((word) => createTerm(word, tolerance)),
+    required: [
+      createLongestWordTerm(longestWord, tolerance),
+      ...otherWords.map((word) => createTerm(word, tolerance))
+    ],
     optional: optionalWords.map((word) => createTerm(word, 'exact'))
   }
 }

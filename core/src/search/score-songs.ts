@@ -1,4 +1,4 @@
-import { findBestRows, getRowQuality } from './find-rows'
+import { findBestRows, getRowQuality, isRareTerm } from './find-rows'
 import type { Term, WordTerms } from './query-terms'
 import type { SongIndex } from './song-index'
 import { MatchQuality } from './spelling'
@@ -63,10 +63,17 @@ function getSongQuality(index: SongIndex, songRow: number, term: Term): number {
 
 /** Scores the songs that have the words in their title or artist, by the sum of the qualities. */
 export function scoreWordMatches(index: SongIndex, words: WordTerms): RowsByScore {
+  // Only the songs that have the selecting word are checked for the others.
+  const selectingTerm =
+    words.required.find(
+      (term) => isRareTerm(index.titles, term) && isRareTerm(index.artists, term)
+    ) ?? words.required[0]
+  const otherTerms = words.required.filter((term) => term !== selectingTerm)
+
   const rowsByScore: RowsByScore = new Map()
-  findAllSongRows(index, words.selecting).forEach((selectingQuality, songRow) => {
+  findAllSongRows(index, selectingTerm).forEach((selectingQuality, songRow) => {
     let score = selectingQuality
-    for (const term of words.required) {
+    for (const term of otherTerms) {
       const quality = getSongQuality(index, songRow, term)
       if (quality === MatchQuality.none) return
       score += quality

@@ -1,4 +1,4 @@
-import { createNameTable, type Name, type NameTable } from './name-table'
+import { appendNames, createNameTable, type Name, type NameTable } from './name-table'
 
 export interface SearchableSong {
   id: string
@@ -9,11 +9,12 @@ export interface SearchableSong {
 }
 
 export interface SongIndex<Song extends SearchableSong = SearchableSong> {
-  songs: readonly Song[]
+  songs: Song[]
   /** One row a song, in the order of `songs`. */
   titles: NameTable
   /** One row an artist, in the order of their first songs. */
   artists: NameTable
+  artistRowByKey: Map<string, number>
   artistRowBySongRow: number[]
   songRowsByArtistRow: number[][]
 }
@@ -22,30 +23,44 @@ export interface SongIndex<Song extends SearchableSong = SearchableSong> {
 export function createSongIndex<Song extends SearchableSong>(
   songs: readonly Song[]
 ): SongIndex<Song> {
-  const artistRowByKey = new Map<string, number>()
-  const artistNames: Name[] = []
-  const songRowsByArtistRow: number[][] = []
+  const index: SongIndex<Song> = {
+    songs: [],
+    titles: createNameTable(),
+    artists: createNameTable(),
+    artistRowByKey: new Map(),
+    artistRowBySongRow: [],
+    songRowsByArtistRow: []
+  }
+  appendSongs(index, songs)
+  return index
+}
 
-  const artistRowBySongRow = songs.map(({ artist, artistReading }, songRow) => {
+/** Adds `songs` after those already in `index`, so that a large index can be built in slices. */
+export function appendSongs<Song extends SearchableSong>(
+  index: SongIndex<Song>,
+  songs: readonly Song[]
+): void {
+  const { artistRowByKey, artistRowBySongRow, songRowsByArtistRow } = index
+  const newArtistNames: Name[] = []
+
+  songs.forEach((song) => {
+    const { artist, artistReading } = song
     const artistKey = artistReading ? `${artist}\0${artistReading}` : artist
     let artistRow = artistRowByKey.get(artistKey)
     if (artistRow === undefined) {
-      artistRow = artistNames.length
+      artistRow = artistRowByKey.size
       artistRowByKey.set(artistKey, artistRow)
-      artistNames.push({ text: artist, reading: artistReading })
+      newArtistNames.push({ text: artist, reading: artistReading })
       songRowsByArtistRow.push([])
     }
-    songRowsByArtistRow[artistRow]?.push(songRow)
-    return artistRow
+    songRowsByArtistRow[artistRow]?.push(index.songs.length)
+    artistRowBySongRow.push(artistRow)
+    index.songs.push(song)
   })
 
-  return {
-    songs,
-    titles: createNameTable(
-      songs.map((song) => ({ text: song.title, reading: song.titleReading }))
-    ),
-    artists: createNameTable(artistNames),
-    artistRowBySongRow,
-    songRowsByArtistRow
-  }
+  appendNames(index.artists, newArtistNames)
+  appendNames(
+    index.titles,
+    songs.map((song) => ({ text: song.title, reading: song.titleReading }))
+  )
 }

@@ -3,6 +3,11 @@ import { foldText, removeLeadingArticle } from './fold-text'
 import { stripMachineSuffix } from './machine-suffix'
 import type { SearchableSong } from './song-index'
 
+interface TitleIndex<Song> {
+  songs: Song[]
+  songsByTitleKey: Map<string, Song[]>
+}
+
 /** A credit with the guest's band, as in "feat.HIDE(GReeeeN)", but not with a version after it. */
 const GUEST_CREDIT_PATTERN =
   /(?!^)\b(?:feat[. ]|ft\.|featuring )(?:(?! -)[^()[\]~〜])+(?:\((?![^)]*(?:mix|ver|live|edit|acoustic|part))[^)]*\))?/i
@@ -52,38 +57,59 @@ function getUniqueSong<Song extends SearchableSong>(songs: Song[]): Song | null 
   return new Set(songs.map(getSongIdentity)).size === 1 ? (songs[0] ?? null) : null
 }
 
-/**
- * Creates a lookup of the one song that a title and an artist name. It forgives no typo, and
- * returns null where several songs fit equally. With a blank artist, the title must be unique.
- */
-export function createSongMatcher<Song extends SearchableSong>(
+export function createTitleIndex<Song extends SearchableSong>(
   songs: readonly Song[]
-): (title: string, artist: string) => Song | null {
-  const songsByTitleKey = new Map<string, Song[]>()
+): TitleIndex<Song> {
+  const index: TitleIndex<Song> = { songs: [], songsByTitleKey: new Map() }
+  appendTitles(index, songs)
+  return index
+}
+
+/** Adds `songs` after those already in `index`, so that a large index can be built in slices. */
+export function appendTitles<Song extends SearchableSong>(
+  index: TitleIndex<Song>,
+  songs: readonly Song[]
+): void {
   const addSong = (key: string, song: Song): void => {
-    const sameTitleSongs = songsByTitleKey.get(key)
+    const sameTitleSongs = index.songsByTitleKey.get(key)
     if (sameTitleSongs) sameTitleSongs.push(song)
-    else if (key !== '') songsByTitleKey.set(key, [song])
+    else if (key !== '') index.songsByTitleKey.set(key, [song])
   }
   for (const song of songs) {
+    index.songs.push(song)
     addSong(getKey(stripMachineSuffix(song.title)), song)
     if (song.titleReading) addSong(getKey(song.titleReading), song)
   }
+}
 
-  return (labelledTitle, artist) => {
-    const title = stripMachineSuffix(labelledTitle)
-    const sameTitleSongs = songsByTitleKey.get(getKey(title)) ?? []
-    if (artist.trim() === '') {
-      return getUniqueSong(filterByTitleWithArticle(sameTitleSongs, title))
-    }
-    const candidates = filterByArtist(sameTitleSongs, artist)
-    const identity = getSongIdentity({ title, artist })
-    return (
-      candidates.find((song) => getSongIdentity(song) === identity) ??
-      getUniqueSong(
-        candidates.filter((song) => normalizeName(song.title) === normalizeName(title))
-      ) ??
-      getUniqueSong(candidates)
-    )
+/**
+ * Finds the one song that a title and an artist name. It forgives no typo, and returns null where
+ * several songs fit equally. With a blank artist, the title must be unique.
+ */
+export function matchSong<Song extends SearchableSong>(
+  index: TitleIndex<Song>,
+  labelledTitle: string,
+  artist: string
+): Song | null {
+  const title = stripMachineSuffix(labelledTitle)
+  const sameTitleSongs = index.songsByTitleKey.get(getKey(title)) ?? []
+  if (artist.trim() === '') {
+    return getUniqueSong(filterByTitleWithArticle(sameTitleSongs, title))
   }
+  const candidates = filterByArtist(sameTitleSongs, artist)
+  const identity = getSongIdentity({ title, artist })
+  return (
+    candidates.find((song) => getSongIdentity(song) === identity) ??
+    getUniqueSong(
+      candidates.filter((song) => normalizeName(song.title) === normalizeName(title))
+    ) ??
+    getUniqueSong(candidates)
+  )
+}
+
+export function createSongMatcher<Song extends SearchableSong>(
+  songs: readonly Song[]
+): (title: string, artist: string) => Song | null {
+  const index = createTitleIndex(songs)
+  return (title, artist) => matchSong(index, title, artist)
 }
