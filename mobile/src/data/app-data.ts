@@ -31,11 +31,12 @@ export async function openAppData(services: DataServices): Promise<AppData> {
   return { ...stores, account, premium, suggestions, autoPick, rangeOffers, imports }
 }
 
-/** Starts the network work that runs for as long as the app does. */
+/** Starts the work that runs for as long as the app does. */
 export function startBackgroundTasks({
   services,
   catalog,
   popular,
+  songFinder,
   account,
   premium
 }: AppData): Unsubscribe {
@@ -45,6 +46,7 @@ export function startBackgroundTasks({
   })
   const stopFunctions = [
     catalogUpdates.stopTask,
+    songFinder.startIndexing(),
     account.startAutomaticSync(),
     premium.startSubscriptionChecks()
   ]

@@ -38,7 +38,7 @@ export async function openBaseStores(services: DataServices): Promise<BaseStores
     openCatalogStore(storage, api, diagnostics),
     openPopularStore(storage, api, diagnostics, services.clock)
   ])
-  const songFinder = createSongFinder(libraryStore, catalog, popular)
+  const songFinder = createSongFinder(libraryStore, catalog, popular, services.clock)
   return {
     services,
     storage,

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import type { ScreenProps } from '../app/routes'
 import { CatalogBanner } from '../common/CatalogBanner'
 import { SongSearchResults } from '../common/SongSearchResults'
-import { useAppData } from '../data/hooks'
 import { Button } from '../ui/Button'
 import { Screen } from '../ui/Screen'
 import { SearchField } from '../ui/SearchField'
@@ -16,7 +15,6 @@ import { SungSongs } from './add/SungSongs'
 /** Stays open after a song is added, so that several can be added in a row. */
 export function AddToMyListScreen({ navigation }: ScreenProps<'AddToMyList'>): ReactElement {
   const { t } = useTranslation()
-  const { songFinder } = useAppData()
   const [typedQuery, setQuery] = useState('')
   const query = useDeferredValue(typedQuery).trim()
 
@@ -30,7 +28,6 @@ export function AddToMyListScreen({ navigation }: ScreenProps<'AddToMyList'>): R
           <SearchField
             autoFocus
             placeholder={t('common.search.placeholder')}
-            onFocus={songFinder.prepareSearch}
             onChangeQuery={setQuery}
           />
           <CatalogBanner />

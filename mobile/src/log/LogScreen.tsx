@@ -6,7 +6,6 @@ import type { TabProps } from '../app/routes'
 import { CatalogBanner } from '../common/CatalogBanner'
 import { KeyedSongRow } from '../common/KeyedSongRow'
 import { SongSearchResults } from '../common/SongSearchResults'
-import { useAppData } from '../data/hooks'
 import { Button } from '../ui/Button'
 import { Screen } from '../ui/Screen'
 import { SearchField } from '../ui/SearchField'
@@ -16,7 +15,6 @@ import { useLogQuery } from './use-log-query'
 
 export function LogScreen({ navigation }: TabProps<'Log'>): ReactElement {
   const { t } = useTranslation()
-  const { songFinder } = useAppData()
   const { query, setQuery, fieldKey } = useLogQuery()
   const openLogForm = useCallback(
     (songRef: SongRef, key: SongKey | null) => navigation.navigate('LogForm', { songRef, key }),
@@ -41,7 +39,6 @@ export function LogScreen({ navigation }: TabProps<'Log'>): ReactElement {
           <SearchField
             key={fieldKey}
             placeholder={t('common.search.placeholder')}
-            onFocus={songFinder.prepareSearch}
             onChangeQuery={setQuery}
           />
           <CatalogBanner />

@@ -10,7 +10,6 @@ import { colors } from './tokens'
 interface SearchFieldProps {
   placeholder: string
   onChangeQuery(query: string): void
-  onFocus?(): void
   autoFocus?: boolean
 }
 
@@ -18,7 +17,6 @@ interface SearchFieldProps {
 export function SearchField({
   placeholder,
   onChangeQuery,
-  onFocus,
   autoFocus
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
@@ -50,10 +48,7 @@ export function SearchField({
         spellCheck={false}
         enterKeyHint="search"
         onChangeText={handleChangeText}
-        onFocus={() => {
-          setIsFocused(true)
-          onFocus?.()
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[inputStyles.text, styles.input]}
       />

@@ -19,7 +19,8 @@ export async function planImport(
   { contents, choices }: ImportRequest,
   slicer: Slicer
 ): Promise<ImportPlan> {
-  await slicer.yieldIfDue({ stage: 'matching', fraction: 0 })
+  do await slicer.yieldIfDue({ stage: 'matching', fraction: 0 })
+  while (songFinder.indexNextTitleSlice())
   const context = {
     library: libraryStore.state.getState().library,
     now: services.clock.getNow(),
