@@ -1,4 +1,5 @@
 export * from './duplicates'
+export { getImportWriteTime } from './import-versions'
 export * from './pull-plan'
 export * from './push-plan'
 export * from './retry-delay'

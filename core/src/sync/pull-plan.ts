@@ -1,6 +1,8 @@
 import type { Changes } from '../contract'
 import type { LibraryRow } from '../library'
+import { isImportVersion } from './import-versions'
 import {
+  backdateRow,
   compareVersions,
   listChangedRows,
   markRow,
@@ -19,10 +21,11 @@ export function planApplyPull(context: SyncContext, changes: Changes): RowRecord
 
 /** Marks every row pending, for a server that may have none of them. */
 export function planPushEverything(context: SyncContext): RowRecord[] {
-  return context
-    .listRecords()
-    .filter((record) => record.syncStatus !== 'pending')
-    .map((record) => markRow(record, 'pending'))
+  return context.listRecords().flatMap((record) => {
+    // An import that was undone outside this account must not delete the account's own import.
+    if (record.row.deleted && isImportVersion(record)) return backdateRow(record)
+    return record.syncStatus === 'pending' ? [] : markRow(record, 'pending')
+  })
 }
 
 /** The server wins a tie. A synced row that ties is the same version, and needs no write. */

@@ -38,6 +38,12 @@ export function createSuccessor({ table, row }: LibraryRow, replacedUpdatedAt: s
   return markRow(removeDeletedText({ table, row: { ...row, updatedAt } } as LibraryRow), 'pending')
 }
 
+/** Makes a pending row that loses to any version on the server. */
+export function backdateRow({ table, row }: LibraryRow): RowRecord {
+  const updatedAt = new Date(0).toISOString()
+  return markRow({ table, row: { ...row, updatedAt } } as LibraryRow, 'pending')
+}
+
 /** Positive if `first` is the newer version. */
 export function compareVersions(first: LibraryRow, second: LibraryRow): number {
   return Date.parse(first.row.updatedAt) - Date.parse(second.row.updatedAt)

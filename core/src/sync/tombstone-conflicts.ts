@@ -7,29 +7,29 @@ import {
   type Song,
   type WriteContext
 } from '../library'
-import { createSuccessor, markRow, type RowRecord, type SyncContext } from './row-record'
-
-// A tombstone has no text, so a deletion that wins can take a name that other rows still need.
-
-const OLDEST_TIMESTAMP = new Date(0).toISOString()
+import { isImportVersion } from './import-versions'
+import {
+  backdateRow,
+  createSuccessor,
+  markRow,
+  type RowRecord,
+  type SyncContext
+} from './row-record'
 
 /**
- * Replaces the phone's rows with `serverRows`. Where a tombstone would erase a name that is still
- * needed, the phone's version is written over it instead.
+ * Replaces the phone's rows with `serverRows`. Where a tombstone would erase a row that has just
+ * been imported, or a name that is still needed, the phone's version is written over it instead.
  */
 export function planAdoptRows(context: SyncContext, serverRows: LibraryRow[]): RowRecord[] {
-  const candidates = serverRows.flatMap(({ table, row }) => {
-    const record = row.deleted && context.getRecord(table, row.id)
-    return record && hasName(context.library, record) ? createSuccessor(record, row.updatedAt) : []
+  const records = serverRows.map((serverRow) => {
+    const record = context.getRecord(serverRow.table, serverRow.row.id)
+    return record && isImportOfDeletedRow(record, serverRow)
+      ? createSuccessor(record, serverRow.row.updatedAt)
+      : markRow(serverRow, 'synced')
   })
-  const restoredRecords =
-    candidates.length === 0
-      ? []
-      : selectNeededRecords(createLibrary([...context.listRecords(), ...serverRows]), candidates)
-
+  const restoredRecords = planRestoreNames(context, records)
   const restoredIds = new Set(restoredRecords.map(({ row }) => row.id))
-  const adoptedRows = serverRows.filter(({ row }) => !restoredIds.has(row.id))
-  return [...adoptedRows.map((serverRow) => markRow(serverRow, 'synced')), ...restoredRecords]
+  return [...records.filter(({ row }) => !restoredIds.has(row.id)), ...restoredRecords]
 }
 
 /**
@@ -40,7 +40,7 @@ export function planWithdrawDeletions(context: SyncContext): RowRecord[] {
   return context.listUnsyncedRecords().flatMap(({ table, row }) => {
     if (table !== 'customSongs' || !row.deleted || row.mergedInto) return []
     if (!isSongReferenced(context.library, { kind: 'custom', id: row.id })) return []
-    return markRow({ table, row: { ...row, updatedAt: OLDEST_TIMESTAMP } }, 'pending')
+    return backdateRow({ table, row })
   })
 }
 
@@ -51,6 +51,25 @@ export function planRestoreSong({ library }: WriteContext, song: Song | undefine
   return currentSong?.deleted && !currentSong.mergedInto
     ? [{ table: 'customSongs', row: song }]
     : []
+}
+
+/** An import restores a deleted row, also when the phone had not yet pulled the deletion. */
+function isImportOfDeletedRow(record: RowRecord, { row: serverRow }: LibraryRow): boolean {
+  if (!serverRow.deleted || ('mergedInto' in serverRow && serverRow.mergedInto)) return false
+  return record.syncStatus === 'pending' && !record.row.deleted && isImportVersion(record)
+}
+
+/** A tombstone has no text, so one in `newRecords` can take a name that other rows still need. */
+function planRestoreNames(context: SyncContext, newRecords: RowRecord[]): RowRecord[] {
+  const candidates = newRecords.flatMap(({ table, row }) => {
+    const record = row.deleted && context.getRecord(table, row.id)
+    return record && hasName(context.library, record) ? createSuccessor(record, row.updatedAt) : []
+  })
+  if (candidates.length === 0) return []
+
+  const nextLibrary = new Library()
+  nextLibrary.applyRows([...context.listRecords(), ...newRecords])
+  return selectNeededRecords(nextLibrary, candidates)
 }
 
 /** It repeats, because a restored `mergedInto` link can make its target needed too. */
@@ -64,12 +83,6 @@ function selectNeededRecords(nextLibrary: Library, candidates: RowRecord[]): Row
   nextLibrary.applyRows(neededRecords)
   const otherCandidates = candidates.filter((record) => !neededRecords.includes(record))
   return [...neededRecords, ...selectNeededRecords(nextLibrary, otherCandidates)]
-}
-
-function createLibrary(rows: readonly LibraryRow[]): Library {
-  const library = new Library()
-  library.applyRows(rows)
-  return library
 }
 
 function hasName(library: Library, { table, row }: LibraryRow): boolean {

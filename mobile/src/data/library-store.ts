@@ -28,7 +28,7 @@ export interface LibraryState {
 export interface LibraryStore {
   state: StoreApi<LibraryState>
   /** Saves the plan's rows as pending in one write. If the write fails, nothing changes. */
-  saveRows(plan: WritePlan): Promise<RowChange[]>
+  saveRows(plan: WritePlan, writeTime?: Date): Promise<RowChange[]>
   undoChanges(changes: readonly RowChange[]): Promise<RowChange[]>
   /** Stores records exactly as given, for sync. `planRecords` runs after all earlier writes. */
   writeRecords(planRecords: () => RowRecord[]): Promise<void>
@@ -73,10 +73,11 @@ export async function openLibraryStore(
     applyRecords(newRecords)
   }
 
-  function saveRows(plan: WritePlan): Promise<RowChange[]> {
+  function saveRows(plan: WritePlan, writeTime?: Date): Promise<RowChange[]> {
     return enqueueTask(async () => {
       const context = { library: state.getState().library, now: clock.getNow(), createId }
-      const changes = plan(context).map((draft) => stampDraft(context, draft))
+      const stampContext = { ...context, now: writeTime ?? context.now }
+      const changes = plan(context).map((draft) => stampDraft(stampContext, draft))
       // An invalid row would be quarantined at the next launch, so it must fail the save instead.
       for (const { written } of changes) ROW_SCHEMAS[written.table].parse(written.row)
       await commitRecords(changes.map(({ written }) => ({ ...written, syncStatus: 'pending' })))

@@ -1,11 +1,16 @@
-import { omitSavedDrafts, type RowChange } from '@keyhako/core'
+import {
+  getImportWriteTime,
+  omitSavedDrafts,
+  planUndo,
+  type RowChange,
+  type WritePlan
+} from '@keyhako/core'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { BaseStores } from '../base-stores'
 import { createSerialQueue } from '../storage/serial-queue'
 import { planImport, type ImportRequest } from './plan-import'
 import { createSlicer, type TransferProgress, type TransferStage, type Slicer } from './slicer'
 import { openSongLinker } from './song-linker'
-import { writeInBatches } from './write-in-batches'
 
 export interface LastImport {
   status: 'saved' | 'saveFailed' | 'undone' | 'undoFailed'
@@ -71,6 +76,10 @@ export async function openImportStore(stores: BaseStores): Promise<ImportStore> 
     state.setState({ progress: null, lastImport: signal.aborted ? null : getResult(hasFailed) })
   }
 
+  function saveBatch(plan: WritePlan): Promise<RowChange[]> {
+    return libraryStore.saveRows(plan, getImportWriteTime(services.clock.getNow()))
+  }
+
   async function saveRows(
     request: ImportRequest,
     earlierChanges: readonly RowChange[]
@@ -82,8 +91,8 @@ export async function openImportStore(stores: BaseStores): Promise<ImportStore> 
         await songLinker.scheduleLinking()
         // The preview's plan may be stale, because a sync can add rows at any time.
         const { drafts } = await planImport(stores, request, slicer)
-        await writeInBatches(slicer, 'saving', drafts, async (batch) => {
-          const batchChanges = await libraryStore.saveRows(({ library }) =>
+        await slicer.writeInBatches('saving', drafts, async (batch) => {
+          const batchChanges = await saveBatch(({ library }) =>
             signal.aborted ? [] : omitSavedDrafts(library, batch)
           )
           changes.push(...batchChanges)
@@ -98,7 +107,10 @@ export async function openImportStore(stores: BaseStores): Promise<ImportStore> 
     const changes = [...lastImport.changes].reverse()
     return runTask(
       'undoing',
-      (slicer) => writeInBatches(slicer, 'undoing', changes, libraryStore.undoChanges),
+      (slicer) =>
+        slicer.writeInBatches('undoing', changes, (batch) =>
+          saveBatch((context) => planUndo(context, batch))
+        ),
       (hasFailed) => ({ ...lastImport, status: hasFailed ? 'undoFailed' : 'undone' })
     )
   }

@@ -1,4 +1,5 @@
 import type { Clock } from '../../app/services'
+import { splitIntoWriteBatches } from '../write-batches'
 
 /** Leaves part of a 60 Hz frame for rendering and touches. */
 const SLICE_MS = 10
@@ -20,6 +21,12 @@ export interface Slicer {
     items: readonly Item[],
     mapItem: (item: Item) => Result
   ): Promise<Result[]>
+  /** Stops at the first write that fails. */
+  writeInBatches<Item>(
+    stage: TransferStage,
+    items: readonly Item[],
+    writeBatch: (batch: Item[]) => Promise<unknown>
+  ): Promise<void>
 }
 
 interface SlicerOptions {
@@ -52,6 +59,13 @@ export function createSlicer(clock: Clock, { onProgress, signal }: SlicerOptions
         results.push(mapItem(item))
       }
       return results
+    },
+    async writeInBatches(stage, items, writeBatch) {
+      const batches = splitIntoWriteBatches(items)
+      for (const [index, batch] of batches.entries()) {
+        await yieldIfDue({ stage, fraction: index / batches.length })
+        await writeBatch(batch)
+      }
     }
   }
 }

@@ -3,7 +3,6 @@ import { z } from 'zod'
 import type { BaseStores } from '../base-stores'
 import { deriveId } from './derive-id'
 import { createSlicer } from './slicer'
-import { writeInBatches } from './write-in-batches'
 
 /** Links the songs that became custom songs only because the catalogue had not arrived. */
 export interface SongLinker {
@@ -50,7 +49,7 @@ async function linkImportedSongs({
       ? [{ songId: song.id, target: getSongRef(match) }]
       : []
   })
-  await writeInBatches(slicer, 'saving', links.flat(), (batch) =>
+  await slicer.writeInBatches('saving', links.flat(), (batch) =>
     libraryStore.saveRows((context) =>
       batch.flatMap(({ songId, target }) => planMergeCustomSong(context, songId, target))
     )
