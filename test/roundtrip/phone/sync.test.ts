@@ -1,6 +1,6 @@
 import { planAddListEntry, planDeleteRow, planSaveCustomSong } from '@keyhako/core'
 import { subYears } from 'date-fns/subYears'
-import { describe, expect, test } from 'vitest'
+import { describe, expect, test, vi } from 'vitest'
 import { createManualClock } from '../../../dev/memory-services'
 import { ROW_PREFIX } from '../../../mobile/src/data/library-store'
 import { findSongRef, launchPhone } from '../../shared/phone'
@@ -47,6 +47,33 @@ test('a history larger than one request reaches a second phone, with progress on
   expect(second.getLibrary().listPerformances()).toEqual(first.getLibrary().listPerformances())
   expect(pushProgress).toEqual([1000, 2000].map((rowCount) => ({ direction: 'push', rowCount })))
   expect(pullProgress).toEqual([1000, 2000].map((rowCount) => ({ direction: 'pull', rowCount })))
+})
+
+test('a large push and a large pull are written 100 rows at a time', async () => {
+  const phones = await launchTwoPhones()
+  await saveManyPerformances(phones[0], 250)
+  const writeSpies = phones.map(({ services }) => vi.spyOn(services.storage, 'setMany'))
+  await syncPhones(...phones)
+
+  const largestWriteSizes = writeSpies.map(({ mock }) =>
+    Math.max(...mock.calls.map(([entries]) => Object.keys(entries).length))
+  )
+  expect(largestWriteSizes).toEqual([100, 100])
+})
+
+test('a page with an invalid row fails the sync, and is pulled again', async () => {
+  const [first, second] = await launchTwoPhones()
+  await saveMemo(first, 'valid')
+  second.routes['GET /sync'] = async (request) => {
+    delete second.routes['GET /sync']
+    const { statusCode, body } = await request.forwardRequest()
+    return { statusCode, body: body.replace('"valid"', '1') }
+  }
+  await syncPhones(first, second)
+  expect(getFailure(second)).toBe('server')
+
+  await syncPhones(second)
+  expect(listMemos(second)).toEqual(['valid'])
 })
 
 test('a connection too slow for a full batch still pushes everything', async () => {

@@ -1,5 +1,6 @@
 import {
   MAX_PUSH_ROWS,
+  changesSchema,
   createPushRequest,
   formatTimestamp,
   planApplyPull,
@@ -10,20 +11,26 @@ import {
   pullResponseSchema,
   pushResponseSchema,
   selectPushBatch,
-  type PullResponse,
   type RowRecord,
   type SyncContext
 } from '@keyhako/core'
-import type { z } from 'zod'
+import { z } from 'zod'
 import type { Session, SessionStore } from '../account/session-store'
 import type { ApiRequest } from '../api-client'
 import type { BaseStores } from '../base-stores'
 import { ROW_PREFIX } from '../library-store'
 import type { PersistedValue } from '../storage/persisted-value'
+import { splitIntoWriteBatches } from '../write-batches'
 import { getSyncContext } from './sync-context'
 import { INITIAL_CURSOR, type SyncCursor } from './sync-cursor'
 
 const BATCH_SIZE_DIVISOR = 4
+
+/** Validating a whole page of performances takes several frames, so `applyChanges` does it in batches. */
+const pageSchema = pullResponseSchema.extend({
+  changes: changesSchema.extend({ performances: z.array(z.unknown()).default([]) })
+})
+type Page = z.infer<typeof pageSchema>
 
 export interface SyncProgress {
   direction: 'pull' | 'push'
@@ -87,7 +94,7 @@ export class SyncRunner {
         continue
       }
 
-      rowCount += await this.writeRecords((context) => planApplyPull(context, page.changes))
+      rowCount += await this.applyChanges(page.changes)
       this.mayHaveDuplicates ||= rowCount > 0
       if (page.lastPulledAt !== lastPulledAt) {
         await this.updateCursor({ epoch: page.epoch, lastPulledAt: page.lastPulledAt })
@@ -97,12 +104,24 @@ export class SyncRunner {
     }
   }
 
-  private async fetchPage(since: string | null): Promise<PullResponse> {
+  /** Returns the number of records written. */
+  private async applyChanges({ performances, ...otherTables }: Page['changes']): Promise<number> {
+    const batches = splitIntoWriteBatches(performances).map((rows) => ({ performances: rows }))
+    let recordCount = 0
+    // The other tables go last, because the performances decide whether a song's deletion is adopted.
+    for (const batch of [...batches, otherTables]) {
+      const changes = changesSchema.parse(batch)
+      recordCount += await this.writeRecords((context) => planApplyPull(context, changes))
+    }
+    return recordCount
+  }
+
+  private async fetchPage(since: string | null): Promise<Page> {
     const { state, updateAccountFields } = this.sessionStore
     const { signedInAccount } = state.getState()
     const page = await this.fetchJson(
       { method: 'GET', path: '/sync', query: { since } },
-      pullResponseSchema
+      pageSchema
     )
     // Fields that changed meanwhile, as after a purchase, may be newer than this page's.
     if (state.getState().signedInAccount === signedInAccount)
@@ -134,7 +153,9 @@ export class SyncRunner {
       this.batchSize = Math.ceil(this.batchSize / BATCH_SIZE_DIVISOR)
       throw error
     })
-    await this.writeRecords((context) => planApplyPushResponse(context, batch, response))
+    for (const records of splitIntoWriteBatches(batch)) {
+      await this.writeRecords((context) => planApplyPushResponse(context, records, response))
+    }
   }
 
   private async fetchJson<Reply>(request: ApiRequest, schema: z.ZodType<Reply>): Promise<Reply> {

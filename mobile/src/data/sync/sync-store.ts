@@ -1,5 +1,6 @@
 import { planRetryRefusedRows } from '@keyhako/core'
 import memoizeOne from 'memoize-one'
+import { ZodError } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Session, SessionStore } from '../account/session-store'
 import { RequestError } from '../api-client'
@@ -73,6 +74,7 @@ export async function openSyncStore(
 }
 
 function classifyFailure(error: unknown): SyncFailure {
+  if (error instanceof ZodError) return 'server'
   if (!(error instanceof RequestError)) return 'storage'
   return error.code === 'offline' ? 'offline' : 'server'
 }
