@@ -1,22 +1,18 @@
 import {
   Library,
   ROW_SCHEMAS,
-  TABLE_NAMES,
   planUndo,
   stampDraft,
-  syncMarkSchema,
   type RowChange,
   type RowRecord,
   type TableName,
   type WritePlan
 } from '@keyhako/core'
-import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { DataServices } from '../app/services'
-import { PERSONAL_PREFIX, type LocalStorage } from './storage/local-storage'
+import type { LocalStorage } from './storage/local-storage'
+import { getRecordKey, openRecordStorage } from './storage/record-storage'
 import { createSerialQueue } from './storage/serial-queue'
-
-export const ROW_PREFIX = `${PERSONAL_PREFIX}rows/`
 
 export interface LibraryState {
   /** Mutated in place. Select values from it; its getters return stable references. */
@@ -43,7 +39,7 @@ export async function openLibraryStore(
   { clock, createId }: DataServices,
   storage: LocalStorage
 ): Promise<LibraryStore> {
-  const records = new Map<string, RowRecord>()
+  const recordStorage = await openRecordStorage(storage)
   const unsyncedRecords = {
     pending: new Map<string, RowRecord>(),
     refused: new Map<string, RowRecord>()
@@ -54,7 +50,6 @@ export async function openLibraryStore(
   function applyRecords(newRecords: RowRecord[]): void {
     for (const record of newRecords) {
       const key = getRecordKey(record.table, record.row.id)
-      records.set(key, record)
       unsyncedRecords.pending.delete(key)
       unsyncedRecords.refused.delete(key)
       if (record.syncStatus !== 'synced') unsyncedRecords[record.syncStatus].set(key, record)
@@ -68,8 +63,7 @@ export async function openLibraryStore(
 
   async function commitRecords(newRecords: RowRecord[]): Promise<void> {
     if (newRecords.length === 0) return
-    const entries = newRecords.map((record) => [getRecordKey(record.table, record.row.id), record])
-    await storage.writeValues(Object.fromEntries(entries))
+    await recordStorage.writeRecords(newRecords)
     applyRecords(newRecords)
   }
 
@@ -86,22 +80,21 @@ export async function openLibraryStore(
   }
 
   async function eraseRows(): Promise<void> {
-    await storage.removeValues(ROW_PREFIX)
-    records.clear()
+    await recordStorage.eraseRecords()
     unsyncedRecords.pending.clear()
     unsyncedRecords.refused.clear()
     state.setState(createEmptyState())
   }
 
-  applyRecords((await Promise.all(TABLE_NAMES.map((table) => readRecords(storage, table)))).flat())
+  applyRecords(recordStorage.listRecords())
 
   return {
     state,
     saveRows,
     undoChanges: (changes) => saveRows((context) => planUndo(context, changes)),
     writeRecords: (planRecords) => enqueueTask(() => commitRecords(planRecords())),
-    getRecord: (table, id) => records.get(getRecordKey(table, id)),
-    listRecords: () => Array.from(records.values()),
+    getRecord: recordStorage.getRecord,
+    listRecords: recordStorage.listRecords,
     listUnsyncedRecords: () => [
       ...unsyncedRecords.pending.values(),
       ...unsyncedRecords.refused.values()
@@ -112,13 +105,4 @@ export async function openLibraryStore(
 
 function createEmptyState(): LibraryState {
   return { library: new Library(), pendingCount: 0, refusedCount: 0 }
-}
-
-function getRecordKey(table: TableName, id: string): string {
-  return `${ROW_PREFIX}${table}/${id}`
-}
-
-async function readRecords(storage: LocalStorage, table: TableName): Promise<RowRecord[]> {
-  const recordSchema = syncMarkSchema.extend({ table: z.literal(table), row: ROW_SCHEMAS[table] })
-  return (await storage.readValuesAtLaunch(getRecordKey(table, ''), recordSchema)) as RowRecord[]
 }

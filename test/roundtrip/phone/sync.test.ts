@@ -2,7 +2,7 @@ import { planAddListEntry, planDeleteRow, planSaveCustomSong } from '@keyhako/co
 import { subYears } from 'date-fns/subYears'
 import { describe, expect, test, vi } from 'vitest'
 import { createManualClock } from '../../../dev/memory-services'
-import { ROW_PREFIX } from '../../../mobile/src/data/library-store'
+import { damageStoredPerformance } from '../../shared/storage-damage'
 import { findSongRef, launchPhone } from '../../shared/phone'
 import { createPerformances } from '../server/sync-support'
 import {
@@ -199,7 +199,7 @@ test('a row that was damaged on the phone comes back from the server', async () 
   const phone = await launchSignedInPhone()
   const id = await saveMemo(phone, 'damaged')
   await syncPhones(phone, phone)
-  phone.services.storage.values.set(`${ROW_PREFIX}performances/${id}`, '{"row":')
+  damageStoredPerformance(phone, id, '{"row":')
 
   const relaunchedPhone = await launchPhone(phone.services)
   await syncPhones(relaunchedPhone)

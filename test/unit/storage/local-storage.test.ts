@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest'
 import { NewerFormatError } from '../../../mobile/src/data/storage/local-storage'
 import { findSongRef, launchPhone, savePerformance } from '../../shared/phone'
+import { damageStoredPerformance } from '../../shared/storage-damage'
 
 const songRef = findSongRef('Lemon')
 
@@ -10,8 +11,6 @@ beforeEach(async () => {
   phone = await launchPhone()
   storage = phone.services.storage
 })
-
-const findStorageKey = (id) => [...storage.values.keys()].find((key) => key.endsWith(id))
 
 function failWrites() {
   const { setMany } = storage
@@ -26,11 +25,11 @@ test('a saved row and its pending mark survive a relaunch', async () => {
   expect(relaunched.libraryStore.state.getState().pendingCount).toBe(1)
 })
 
-test('a performance and its new tag go in one write', async () => {
+test('a performance, its new tag and their page go in one write', async () => {
   const writtenKeyCounts = []
   storage.setMany = async (entries) => void writtenKeyCounts.push(Object.keys(entries).length)
   await savePerformance(phone, { songRef, tagNames: ['upbeat'] })
-  expect(writtenKeyCounts).toEqual([2])
+  expect(writtenKeyCounts).toEqual([3])
 })
 
 test('a failed write rejects and changes nothing in memory', async () => {
@@ -62,7 +61,7 @@ test.each(['{"table":"perfor', '', 'null', '{"row":{}}'])(
   async (damagedText) => {
     const damagedId = await savePerformance(phone, { songRef })
     const intactId = await savePerformance(phone, { songRef })
-    storage.values.set(findStorageKey(damagedId), damagedText)
+    damageStoredPerformance(phone, damagedId, damagedText)
 
     const relaunched = await launchPhone(phone.services)
 
@@ -86,7 +85,7 @@ test('data in a newer format is refused and left untouched', async () => {
 })
 
 test('erasing removes personal values and their quarantined copies', async () => {
-  storage.values.set(findStorageKey(await savePerformance(phone, { songRef })), 'damaged')
+  damageStoredPerformance(phone, await savePerformance(phone, { songRef }), 'damaged')
   const relaunched = await launchPhone(phone.services)
   await savePerformance(relaunched, { songRef })
   await relaunched.preferences.updateValue({ lastMachine: 'DAM' })

@@ -1,4 +1,5 @@
 import { catalogResponseSchema } from '@keyhako/core'
+import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { ApiClient } from '../api-client'
 import type { DiagnosticLog } from '../diagnostic-log'
@@ -35,7 +36,7 @@ export async function openCatalogStore(
       const query = { updatedAfter: state.getState().cursor }
       const response = await api.fetchJson(
         { method: 'GET', path: '/catalog', query },
-        catalogResponseSchema
+        z.compile(catalogResponseSchema)
       )
       if (response.songs.length === 0) return
       state.setState(await updateCachedCatalog(storage, state.getState(), response))

@@ -19,7 +19,7 @@ export async function openRangeOfferStore({
   catalog
 }: BaseStores): Promise<RangeOfferStore> {
   const declined = await personalValues.openValue(
-    'declinedRangeOffers',
+    'declined-range-offers',
     z.object({ keys: z.array(z.string()) }),
     { keys: [] }
   )

@@ -19,6 +19,7 @@ export interface LocalStorage {
   readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined>
   /** Reads the values under `prefix` whose keys existed when the storage was opened. */
   readValuesAtLaunch<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]>
+  countKeysAtLaunch(prefix: string): number
   /** Writes all of `values` or none. */
   writeValues(values: Record<string, unknown>): Promise<void>
   /** Removes the values under `prefix`, with their quarantined copies. */
@@ -30,7 +31,9 @@ export interface LocalStorage {
 /** Rejects with NewerFormatError, having written nothing, if a newer release wrote the data. */
 export async function openLocalStorage({ storage, clock }: DataServices): Promise<LocalStorage> {
   const launchKeys = await storage.getAllKeys()
-  let quarantineKeys = launchKeys.filter((key) => key.startsWith(QUARANTINE_PREFIX))
+  const listLaunchKeys = (prefix: string): string[] =>
+    launchKeys.filter((key) => key.startsWith(prefix))
+  let quarantineKeys = listLaunchKeys(QUARANTINE_PREFIX)
 
   async function readValues<Value>(keys: string[], schema: z.ZodType<Value>): Promise<Value[]> {
     const values: Value[] = []
@@ -81,11 +84,8 @@ export async function openLocalStorage({ storage, clock }: DataServices): Promis
 
   return {
     readValue: async (key, schema) => (await readValues([key], schema))[0],
-    readValuesAtLaunch: (prefix, schema) =>
-      readValues(
-        launchKeys.filter((key) => key.startsWith(prefix)),
-        schema
-      ),
+    readValuesAtLaunch: (prefix, schema) => readValues(listLaunchKeys(prefix), schema),
+    countKeysAtLaunch: (prefix) => listLaunchKeys(prefix).length,
     writeValues,
     removeValues,
     countQuarantined: (prefix) =>
