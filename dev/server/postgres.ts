@@ -70,7 +70,7 @@ async function hasDatabase(databaseUrl: string): Promise<boolean> {
   }
 }
 
-async function runStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function runStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5_000 })
   try {
     await client.connect()
