@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs'
+import { parseEnv } from 'node:util'
 import { expect, test } from 'vitest'
 import { serverSettingsSchema } from '../../../server/src/server-settings'
 import { parseSettings } from '../../../server/src/settings'
@@ -56,4 +58,9 @@ test.each([
   const parseInvalidSettings = () => parseServerSettings({ ...MODEL_SETTINGS, [name]: value })
   expect(parseInvalidSettings).toThrow(`${name}: must`)
   expect(parseInvalidSettings).not.toThrow(value)
+})
+
+test('.env.example leaves exactly the required settings uncommented', () => {
+  const example = parseEnv(readFileSync(new URL('../../../.env.example', import.meta.url), 'utf8'))
+  expect(Object.keys(example).sort()).toEqual(Object.keys(REQUIRED_SETTINGS).sort())
 })
