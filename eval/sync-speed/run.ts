@@ -79,18 +79,30 @@ async function selectRows({ database }: SyncFixture, { userId }: SyntheticAccoun
   assert.equal((await database.$client.query(query, [userId])).rowCount, ROW_COUNT)
 }
 
-type RoundTimes = Record<'insert' | 'push' | 'select' | 'pull' | 'gzipPull', number>
+interface Timing {
+  elapsedMs: number
+  /** The share of this process: receiving, decompressing and parsing. */
+  clientCpuMs: number
+}
+type RoundTimes = Record<'insert' | 'push' | 'select' | 'pull' | 'gzipPull', Timing>
+
+async function measureTiming(task: () => Promise<void>): Promise<Timing> {
+  const startUsage = process.cpuUsage()
+  const elapsedMs = await measureAsyncMs(task)
+  const { user, system } = process.cpuUsage(startUsage)
+  return { elapsedMs, clientCpuMs: (user + system) / 1000 }
+}
 
 async function measureRound(fixture: SyncFixture): Promise<RoundTimes> {
   const [account, baselineAccount] = await insertSyntheticAccounts(fixture.database, 2, 0)
   assert(account && baselineAccount)
   const rows = createSyntheticPerformances(ROW_COUNT)
   return {
-    insert: await measureAsyncMs(() => insertRows(fixture, baselineAccount, rows)),
-    push: await measureAsyncMs(() => pushRows(fixture, account, rows)),
-    select: await measureAsyncMs(() => selectRows(fixture, baselineAccount)),
-    pull: await measureAsyncMs(() => pullRows(fixture, account, 'identity')),
-    gzipPull: await measureAsyncMs(() => pullRows(fixture, account, 'gzip'))
+    insert: await measureTiming(() => insertRows(fixture, baselineAccount, rows)),
+    push: await measureTiming(() => pushRows(fixture, account, rows)),
+    select: await measureTiming(() => selectRows(fixture, baselineAccount)),
+    pull: await measureTiming(() => pullRows(fixture, account, 'identity')),
+    gzipPull: await measureTiming(() => pullRows(fixture, account, 'gzip'))
   }
 }
 
@@ -99,10 +111,11 @@ async function reportBulkTransfer(fixture: SyncFixture): Promise<void> {
   for (let index = 0; index < WARMUP_ROUND_COUNT + ROUND_COUNT; index++) {
     rounds.push(await measureRound(fixture))
   }
-  const getMedianMs = (name: keyof RoundTimes): number =>
-    getMedian(rounds.slice(WARMUP_ROUND_COUNT).map((round) => round[name]))
+  const getMedianMs = (name: keyof RoundTimes, field: keyof Timing = 'elapsedMs'): number =>
+    getMedian(rounds.slice(WARMUP_ROUND_COUNT).map((round) => round[name][field]))
   const compareTimes = (name: keyof RoundTimes, baselineName: keyof RoundTimes): object => ({
     'HTTP ms': Math.round(getMedianMs(name)),
+    'client CPU ms': Math.round(getMedianMs(name, 'clientCpuMs')),
     'bare SQL ms': Math.round(getMedianMs(baselineName)),
     'ratio (goal: at most 3)': (getMedianMs(name) / getMedianMs(baselineName)).toFixed(2)
   })

@@ -39,7 +39,7 @@ const ZLIB_OPTIONS = {
   // On a page of rows, the default level takes twice the time to save under a tenth of the bytes.
   level: zlibConstants.Z_BEST_SPEED,
   // Holds a typical compressed page, which then takes one trip to the thread pool.
-  chunkSize: 128 * 1024
+  chunkSize: 256 * 1024
 }
 
 export async function buildServer(

@@ -14,7 +14,8 @@ import {
 export const MAX_PUSH_ROWS = 1000
 /** Holds `MAX_PUSH_ROWS` of the largest valid row, so a client only has to count rows. */
 export const MAX_PUSH_BYTES = 6 * 1024 * 1024
-export const MAX_PULL_ROWS = 1000
+/** A typical page is 160 KB compressed, which a 128 kbit/s connection loads before the timeout. */
+export const MAX_PULL_ROWS = 2000
 
 export const changesSchema = z.object({
   performances: z.array(performanceSchema).default([]),

@@ -9,7 +9,7 @@ import { ROWS_JSON_AGGREGATE, serializePullResponse, type TableJson } from './ch
 import { syncEpoch } from './tables'
 
 /** Reads one page of the rows stored after `since`, as the JSON of a `PullResponse`. */
-type ChangeReader = (userId: string, since: string | undefined) => Promise<string>
+type ChangeReader = (userId: string, since: string | undefined) => Promise<Buffer>
 
 /**
  * The subquery hides the limit from the planner, which then reads the index in order and stops.

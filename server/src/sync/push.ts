@@ -13,7 +13,7 @@ export async function pushChanges(
   database: Database,
   userId: string,
   changes: PushRequest['changes']
-): Promise<string> {
+): Promise<Buffer> {
   const { rows, refused } = validatePush(changes)
   const winningRows = await runTransaction(database, async (transaction) => {
     await acquirePushLock(transaction, userId)

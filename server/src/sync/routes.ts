@@ -30,7 +30,7 @@ export const registerSyncRoutes: RouteRegistrar = (server, services) => {
         response: { 200: pullResponseSchema }
       }
     },
-    async ({ userId, query }, reply) => sendJsonText(reply, await readChanges(userId, query.since))
+    async ({ userId, query }, reply) => sendJsonBytes(reply, await readChanges(userId, query.since))
   )
 
   server.post(
@@ -46,11 +46,11 @@ export const registerSyncRoutes: RouteRegistrar = (server, services) => {
       }
     },
     async ({ userId, body }, reply) =>
-      sendJsonText(reply, await pushChanges(services.database, userId, body.changes))
+      sendJsonBytes(reply, await pushChanges(services.database, userId, body.changes))
   )
 }
 
 /** A Buffer bypasses the response serializer. */
-function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
-  return reply.type('application/json; charset=utf-8').send(Buffer.from(json))
+function sendJsonBytes(reply: FastifyReply, json: Buffer): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(json)
 }

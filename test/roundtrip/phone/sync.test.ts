@@ -46,7 +46,7 @@ test('a history larger than one request reaches a second phone, with progress on
 
   expect(second.getLibrary().listPerformances()).toEqual(first.getLibrary().listPerformances())
   expect(pushProgress).toEqual([1000, 2000].map((rowCount) => ({ direction: 'push', rowCount })))
-  expect(pullProgress).toEqual([1000, 2000].map((rowCount) => ({ direction: 'pull', rowCount })))
+  expect(pullProgress).toEqual([{ direction: 'pull', rowCount: 2000 }])
 })
 
 test('a large push and a large pull are written 100 rows at a time', async () => {

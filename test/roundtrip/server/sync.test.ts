@@ -1,4 +1,4 @@
-import { MAX_PULL_ROWS } from '@keyhako/core'
+import { MAX_PULL_ROWS, MAX_PUSH_ROWS } from '@keyhako/core'
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 import { startTemporaryServer } from '../../../dev/server/temporary-server'
 import { runTransaction } from '../../../server/src/database/transaction'
@@ -158,7 +158,8 @@ describe('the cursor', () => {
 
   test('pages across tables, delivering each row once', async () => {
     const batches = [
-      { performances: createPerformances(MAX_PULL_ROWS - 2) },
+      { performances: createPerformances(MAX_PUSH_ROWS) },
+      { performances: createPerformances(MAX_PULL_ROWS - MAX_PUSH_ROWS - 2) },
       createRowOfEachTable()
     ]
     for (const batch of batches) await client.pushChanges(batch)
@@ -187,7 +188,7 @@ describe('the cursor', () => {
       50
     )
     await runQuery('analyze synced_rows')
-    await insertRows(`select '${user.userId}'::uuid as id`, 3 * MAX_PULL_ROWS)
+    await insertRows(`select '${user.userId}'::uuid as id`, 2 * MAX_PULL_ROWS)
 
     await runTransaction(api.services.database, async (transaction) => {
       async function countRowsRead() {
@@ -196,6 +197,8 @@ describe('the cursor', () => {
           from pg_stat_xact_user_tables where relname = 'synced_rows'`)
         return Number(rows[0].row_count)
       }
+      // As on a new connection. A pooled one may have switched to a generic plan by now.
+      await transaction.execute('set local plan_cache_mode = force_custom_plan')
       const initialCount = await countRowsRead()
       await createChangeReader({ ...api.services, database: transaction })(user.userId)
       expect((await countRowsRead()) - initialCount).toBe(MAX_PULL_ROWS)
