@@ -1,4 +1,4 @@
-import { planSaveCustomSong } from '@keyhako/core'
+import { planAddSetlistItems, planSaveCustomSong } from '@keyhako/core'
 import { expect, test } from 'vitest'
 import { findSongRef, savePerformance, saveRange } from '../shared/phone'
 import {
@@ -122,4 +122,29 @@ test('a corrected custom song is linked to the catalogue with its history', asyn
   await tapButton(page, 'Back')
   await openTab(page, 'History')
   await expectVisible(findButton(page, /^Imagine .*Before the link/))
+})
+
+test('Song detail returns its key to the form underneath, which keeps its text', async () => {
+  const page = await openLogForm()
+  await fillField(page, 'Memo', 'Keep me')
+  await tapButton(page, 'Raise the key')
+  await findSongRow(page, 'Lemon').click()
+
+  await tapButton(page, 'Use key −2')
+
+  await expectVisible(findButton(page, 'Key −2. Choose another'))
+  expect(await readMemo(page)).toBe('Keep me')
+})
+
+test("a setlist row's badge carries today's key through Song detail to the form", async () => {
+  const addition = { songRef: findSongRef('Lemon'), key: { keyShift: -6, octaveShift: 0 } }
+  const page = await app.openApp({
+    async prepare(phone) {
+      await saveRange(phone, { low: 43, high: 68 })
+      await phone.libraryStore.saveRows((context) => planAddSetlistItems(context, [addition]))
+    }
+  })
+  await findKeyBadge(page, 'Lemon').click()
+  await tapButton(page, 'Log this song')
+  await expectVisible(findButton(page, 'Key −6. Choose another'))
 })

@@ -4,8 +4,8 @@ import { KEY_SHIFTS, ORIGINAL_KEY, countSemitones, type SongKey } from './song-k
 
 export interface KeyExplanation {
   fit: KeyFit
-  /** The end of the singer's range that the song touches at this key, if any. */
-  decidedBy: 'topNote' | 'lowNote' | 'centre'
+  /** The end of the singer's range that the song touches. Null if it touches none and is off centre. */
+  decidedBy: 'topNote' | 'lowNote' | 'centre' | null
   /** The keys, at the same octave, that fit as well as this one. Null if this one does not fit. */
   fittingKeys: { lowest: number; highest: number } | null
   /** The song's top note is above the chest range and within the singer's falsetto. */
@@ -37,7 +37,10 @@ function findDecidingEnd(
 ): KeyExplanation['decidedBy'] {
   const songTop = song.high + shift
   if (songTop === voice.high || songTop === getTopNote(voice)) return 'topNote'
-  return song.low + shift === voice.low ? 'lowNote' : 'centre'
+  const marginBelow = song.low + shift - voice.low
+  if (marginBelow === 0) return 'lowNote'
+  const marginAbove = voice.high - songTop
+  return marginBelow > 0 && Math.abs(marginAbove - marginBelow) <= 1 ? 'centre' : null
 }
 
 function findFittingKeys(

@@ -23,6 +23,11 @@ export function isSameKey(first: SongKey | null, second: SongKey | null): boolea
   return first?.keyShift === second?.keyShift && first?.octaveShift === second?.octaveShift
 }
 
+/** Drops the extra fields of a suggested or displayed key. */
+export function copyKey({ keyShift, octaveShift }: SongKey): SongKey {
+  return { keyShift, octaveShift }
+}
+
 export function clampKeyShift(keyShift: number): number {
   return Math.max(-MAX_KEY_SHIFT, Math.min(MAX_KEY_SHIFT, keyShift))
 }

@@ -18,13 +18,34 @@ export function findCustomSongByName(
   return library.listCustomSongs().find((song) => getSongIdentity(song) === identity)
 }
 
-/** Creates the song with `input.id`, or updates it. */
+/** Creates the song with `input.id`, or updates it. A song that has been linked stays linked. */
 export function planSaveCustomSong(
   { library, now }: WriteContext,
   input: CustomSongInput
 ): RowDraft[] {
-  const createdAt = library.getRow('customSongs', input.id)?.createdAt ?? formatTimestamp(now)
+  const storedSong = library.getRow('customSongs', input.id)
+  if (storedSong?.mergedInto) return []
+  const createdAt = storedSong?.createdAt ?? formatTimestamp(now)
   return [{ table: 'customSongs', row: { ...input, createdAt, deleted: false, mergedInto: null } }]
+}
+
+/** Typing a song again reuses it, and changes it only to give it a range that it lacks. */
+export function planAddCustomSong(
+  context: WriteContext,
+  input: Omit<CustomSongInput, 'id'>
+): RowDraft[] {
+  const song = findCustomSongByName(context.library, input)
+  if (!song) return planSaveCustomSong(context, { ...input, id: context.createId() })
+  const { originalLow, originalHigh } = input
+  const gainsRange = song.originalLow === null && originalLow !== null
+  return gainsRange ? planSaveCustomSong(context, { ...song, originalLow, originalHigh }) : []
+}
+
+/** Whether a custom song of the same name already has another range. */
+export function hasRangeConflict(library: Library, input: Omit<CustomSongInput, 'id'>): boolean {
+  const song = findCustomSongByName(library, input)
+  if (song?.originalLow == null || input.originalLow === null) return false
+  return song.originalLow !== input.originalLow || song.originalHigh !== input.originalHigh
 }
 
 /** A referenced song cannot be deleted, because its tombstone would have no title. */

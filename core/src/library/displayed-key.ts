@@ -1,4 +1,11 @@
-import { ORIGINAL_KEY, measureKeyFit, suggestKey, type KeySuggestion, type SongKey } from '../key'
+import {
+  ORIGINAL_KEY,
+  copyKey,
+  measureKeyFit,
+  suggestKey,
+  type KeySuggestion,
+  type SongKey
+} from '../key'
 import type { VocalRange } from '../notes'
 import { getSongRange, type Song } from './song'
 
@@ -25,7 +32,7 @@ const KEY_PRECEDENCE: Record<RowKind, KeySource[]> = {
 export function chooseDisplayedKey(rowKind: RowKind, keys: KnownKeys): DisplayedKey | null {
   for (const source of KEY_PRECEDENCE[rowKind]) {
     const key = keys[source]
-    if (key) return { keyShift: key.keyShift, octaveShift: key.octaveShift, source }
+    if (key) return { ...copyKey(key), source }
   }
   return null
 }
@@ -60,5 +67,5 @@ export function listKeyChoices(
     ['planned', planned],
     ['original', isOriginalSingable ? ORIGINAL_KEY : null]
   ]
-  return candidates.flatMap(([name, key]) => (key ? { name, key } : []))
+  return candidates.flatMap(([name, key]) => (key ? { name, key: copyKey(key) } : []))
 }

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays'
 import { lightFormat } from 'date-fns/lightFormat'
 import { set } from 'date-fns/set'
 import { subDays } from 'date-fns/subDays'
@@ -14,6 +15,11 @@ export function getSessionStart(time: Date): Date {
 /** The session day that contains `time`, as YYYY-MM-DD. */
 export function getSessionDate(time: Date): string {
   return lightFormat(getSessionStart(time), 'yyyy-MM-dd')
+}
+
+/** The instant at `time` on the session day `day`. An hour before 06:00 is on the next calendar day. */
+export function getTimeInSession(day: Date, time: { hours: number; minutes: number }): Date {
+  return set(time.hours < SESSION_START_HOUR ? addDays(day, 1) : day, time)
 }
 
 /** The stored form of an instant: UTC with milliseconds, which sorts as text. */

@@ -20,7 +20,8 @@ export type StackParams = {
   ManualRange: undefined
   /** With `performanceId` the form edits that performance. Otherwise it starts at `key`. */
   LogForm: { songRef: SongRef; key?: SongKey | null; performanceId?: string }
-  SongDetail: { songRef: SongRef }
+  /** `key` is shown first, instead of the suggestion. Over a Log form, the screen opens no second one. */
+  SongDetail: { songRef: SongRef; key?: SongKey; isOverLogForm?: boolean }
   AddCustomSong: { title: string; destination: 'log' | 'myList' }
   EditCustomSong: { songId: string }
   LinkCustomSong: { songId: string }

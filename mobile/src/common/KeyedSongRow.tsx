@@ -1,10 +1,10 @@
 import { chooseDisplayedKey, type RowKind, type SongKey, type SongRef } from '@keyhako/core'
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { KeyButton } from '../ui/KeyButton'
 import { SongRow, type SongRowProps } from '../ui/SongRow'
 import { useSongKeys } from './use-song-keys'
 import { useSongName } from './use-song-name'
+import { useSongOpener } from './use-song-opener'
 
 interface KeyedSongRowProps extends Omit<SongRowProps, 'title' | 'subtitle' | 'onPress'> {
   songRef: SongRef
@@ -27,10 +27,10 @@ export function KeyedSongRow({
   trailing,
   ...rowProps
 }: KeyedSongRowProps): ReactElement {
-  const navigation = useNavigation()
   const { title, artist } = useSongName(songRef)
   const keys = useSongKeys(songRef)
   const key = chooseDisplayedKey(rowKind, { ...keys, planned: plannedKey ?? keys.planned })
+  const openSong = useSongOpener(songRef, key)
   return (
     <SongRow
       {...rowProps}
@@ -48,11 +48,7 @@ export function KeyedSongRow({
       onPress={() => onPress(key)}
       trailing={
         <>
-          <KeyButton
-            songKey={key}
-            songTitle={title}
-            onPress={() => navigation.navigate('SongDetail', { songRef })}
-          />
+          <KeyButton songKey={key} songTitle={title} onPress={openSong} />
           {trailing}
         </>
       }

@@ -1,12 +1,16 @@
 import {
   createPlannedKeyFields,
   getPlannedKey,
+  getSessionDate,
   isSameKey,
+  listSessionItems,
   planAddListEntry,
   planAddSetlistItems,
   planEditListEntry,
+  planEditSetlistItem,
   type ListEntry,
   type SetlistAddition,
+  type SetlistItem,
   type SongKey,
   type SongRef
 } from '@keyhako/core'
@@ -27,23 +31,32 @@ export interface ListActions {
 /** The result is stable between renders. */
 export function useListActions(): ListActions {
   const { t } = useTranslation()
-  const { libraryStore } = useAppData()
+  const { libraryStore, services } = useAppData()
   const { saveRows } = useSave()
 
   return useMemo(() => {
+    /** Offers to give `row`, which already lists the song, the key that was being added. */
     function createKeyUpdateAction(
-      entry: ListEntry | undefined,
-      key: SongKey | null
+      row: ListEntry | SetlistItem | undefined,
+      key: SongKey | null | undefined
     ): ToastContent['action'] {
-      if (!entry || !key || isSameKey(key, getPlannedKey(entry))) return undefined
+      if (!row || !key || isSameKey(key, getPlannedKey(row))) return undefined
+      const planEdit = 'sessionDate' in row ? planEditSetlistItem : planEditListEntry
       return {
         label: t('common.lists.updateKey', { key: describeKeyBriefly(t, key) }),
         onPress: () =>
           void saveRows(
-            (context) => planEditListEntry(context, entry.id, createPlannedKeyFields(key)),
+            (context) => planEdit(context, row.id, createPlannedKeyFields(key)),
             t('common.lists.keyUpdated')
           )
       }
+    }
+
+    function findTodaysItem(songRef: SongRef): SetlistItem | undefined {
+      const { library } = libraryStore.state.getState()
+      return listSessionItems(library, getSessionDate(services.clock.getNow())).find((item) =>
+        library.isSameSong(item.songRef, songRef)
+      )
     }
 
     return {
@@ -68,10 +81,13 @@ export function useListActions(): ListActions {
           (count) => t('common.lists.addedToSetlist', { count })
         )
         if (changes?.length === 0) {
-          showToast({ tone: 'info', message: t('common.lists.alreadyInSetlist') })
+          const [addition] = additions
+          const action =
+            addition && createKeyUpdateAction(findTodaysItem(addition.songRef), addition.key)
+          showToast({ tone: 'info', message: t('common.lists.alreadyInSetlist'), action })
         }
         return changes !== null
       }
     }
-  }, [t, libraryStore, saveRows])
+  }, [t, libraryStore, services, saveRows])
 }

@@ -6,7 +6,9 @@ import { showToast } from '../ui/toast/toast'
 import { useSave } from './use-save'
 
 /** Returns the action that ends a range setup screen: it saves the range and leaves the screen. */
-export function useSaveRange(): (range: VocalRange, source: RangeSource) => Promise<void> {
+export function useSaveRange(
+  allowLeaving?: () => void
+): (range: VocalRange, source: RangeSource) => Promise<void> {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { preferences } = useAppData()
@@ -18,6 +20,7 @@ export function useSaveRange(): (range: VocalRange, source: RangeSource) => Prom
     if (!(await saveRows(() => planSaveRange(range, source), canUndo ? message : undefined))) return
     if (!canUndo) showToast({ message })
 
+    allowLeaving?.()
     // Completing the onboarding replaces the whole stack with the tabs.
     if (!preferences.state.getState().hasCompletedOnboarding) {
       await runWrite(() => preferences.updateValue({ hasCompletedOnboarding: true }))

@@ -2,7 +2,7 @@ import type { RowChange, WritePlan } from '@keyhako/core'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppData } from '../data/hooks'
-import { showToast } from '../ui/toast/toast'
+import { showToast, type ToastContent } from '../ui/toast/toast'
 
 export interface SaveActions {
   /**
@@ -24,21 +24,24 @@ export function useSave(): SaveActions {
   const { libraryStore, diagnostics } = useAppData()
 
   return useMemo(() => {
-    const runWrite: SaveActions['runWrite'] = async (write) => {
+    async function runWrite<Result>(
+      write: () => Promise<Result>,
+      action?: ToastContent['action']
+    ): Promise<Result | null> {
       try {
         return await write()
       } catch (error) {
         diagnostics.logError('storage.write', error)
-        showToast({ tone: 'error', message: t('common.saveFailed') })
+        showToast({ tone: 'error', message: t('common.saveFailed'), action })
         return null
       }
     }
 
     const showUndoToast: SaveActions['showUndoToast'] = (message, undoWrite) => {
-      showToast({
-        message,
-        action: { label: t('common.undo'), onPress: () => void runWrite(undoWrite) }
-      })
+      // Only this closure holds the deleted text, so a failed undo must offer itself again.
+      const runUndo = (): void =>
+        void runWrite(undoWrite, { label: t('common.tryAgain'), onPress: runUndo })
+      showToast({ message, action: { label: t('common.undo'), onPress: runUndo } })
     }
 
     async function undoChanges(changes: RowChange[]): Promise<void> {

@@ -4,5 +4,10 @@ import { useSong } from '../data/hooks'
 
 export function useSongName(songRef: SongRef): { title: string; artist: string } {
   const { t } = useTranslation()
-  return useSong(songRef) ?? { title: t('common.missingSong'), artist: '' }
+  return (
+    useSong(songRef) ?? {
+      title: t(songRef.kind === 'catalog' ? 'common.missingSong' : 'common.unnamedSong'),
+      artist: ''
+    }
+  )
 }

@@ -39,7 +39,8 @@ export const CatalogSongRow = memo(function CatalogSongRow({
   const keys = useSongKeys(songRef)
   const isListed = useLibrary((library) => library.findListEntry(songRef) !== undefined)
   const songKey = isInOriginalKey ? ORIGINAL_KEY : chooseDisplayedKey('browse', keys)
-  const openSong = (): void => navigation.navigate('SongDetail', { songRef })
+  const openSong = (): void =>
+    navigation.navigate('SongDetail', { songRef, key: isInOriginalKey ? ORIGINAL_KEY : undefined })
 
   return (
     <SongRow

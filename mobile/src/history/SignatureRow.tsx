@@ -1,4 +1,10 @@
-import { MAX_RATING, formatScore, getPerformanceKey, type SongHistory } from '@keyhako/core'
+import {
+  MAX_RATING,
+  chooseDisplayedKey,
+  formatScore,
+  getPerformanceKey,
+  type SongHistory
+} from '@keyhako/core'
 import { useNavigation } from '@react-navigation/native'
 import ListCheck from 'lucide-react-native/icons/list-check'
 import ListPlus from 'lucide-react-native/icons/list-plus'
@@ -6,6 +12,7 @@ import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useListActions } from '../common/use-list-actions'
+import { useSongKeys } from '../common/use-song-keys'
 import { useSongName } from '../common/use-song-name'
 import { useLibrary } from '../data/hooks'
 import { IconButton } from '../ui/IconButton'
@@ -17,7 +24,7 @@ import { spacing } from '../ui/tokens'
 
 /** A song with its best score. The key of its best performance goes on to Log and to My List. */
 export const SignatureRow = memo(function SignatureRow({
-  history: { songRef, bestPerformance, bestScore, lastKey }
+  history: { songRef, bestPerformance, bestScore }
 }: {
   history: SongHistory
 }): ReactElement {
@@ -27,7 +34,8 @@ export const SignatureRow = memo(function SignatureRow({
   const { addToMyList } = useListActions()
   const isInMyList = useLibrary((library) => library.findListEntry(songRef) !== undefined)
   const bestKey = getPerformanceKey(bestPerformance)
-  const key = bestKey ?? lastKey
+  const knownKeys = useSongKeys(songRef)
+  const key = bestKey ?? chooseDisplayedKey('own', knownKeys)
 
   return (
     <SongRow

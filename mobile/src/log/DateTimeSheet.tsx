@@ -1,4 +1,5 @@
-import { set } from 'date-fns/set'
+import { getSessionStart, getTimeInSession } from '@keyhako/core'
+import { min } from 'date-fns/min'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../ui/Button'
@@ -19,6 +20,7 @@ interface DateTimeSheetProps {
 const HOUR_OPTIONS = createClockOptions(24)
 const MINUTE_OPTIONS = createClockOptions(60)
 
+/** The calendar's days are session days, so 01:00 on the 5th is the night that began on the 5th. */
 export function DateTimeSheet({
   initialDate,
   now,
@@ -26,8 +28,11 @@ export function DateTimeSheet({
   onClose
 }: DateTimeSheetProps): ReactElement {
   const { t } = useTranslation()
-  const [date, setDate] = useState(initialDate)
-  const time = { hours: date.getHours(), minutes: date.getMinutes() }
+  const [day, setDay] = useState(() => getSessionStart(initialDate))
+  const [time, setTime] = useState({
+    hours: initialDate.getHours(),
+    minutes: initialDate.getMinutes()
+  })
 
   return (
     <Sheet
@@ -36,27 +41,26 @@ export function DateTimeSheet({
       footer={
         <Columns>
           <Button variant="secondary" label={t('log.form.now')} onPress={() => onSelect(null)} />
-          <Button label={t('common.done')} onPress={() => onSelect(date)} />
+          <Button
+            label={t('common.done')}
+            onPress={() => onSelect(min([getTimeInSession(day, time), now]))}
+          />
         </Columns>
       }
     >
-      <MonthCalendar
-        selectedDate={date}
-        latestDate={now}
-        onSelectDay={(day) => setDate(set(day, time))}
-      />
+      <MonthCalendar selectedDate={day} latestDate={getSessionStart(now)} onSelectDay={setDay} />
       <Columns>
         <PickerField
           label={t('common.calendar.hour')}
           options={HOUR_OPTIONS}
           value={time.hours}
-          onChange={(hours) => setDate(set(date, { hours }))}
+          onChange={(hours) => setTime({ ...time, hours })}
         />
         <PickerField
           label={t('common.calendar.minute')}
           options={MINUTE_OPTIONS}
           value={time.minutes}
-          onChange={(minutes) => setDate(set(date, { minutes }))}
+          onChange={(minutes) => setTime({ ...time, minutes })}
         />
       </Columns>
     </Sheet>

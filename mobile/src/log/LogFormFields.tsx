@@ -34,7 +34,7 @@ export function LogFormFields({ songRef, form }: LogFormFieldsProps): ReactEleme
       <View style={styles.songRow}>
         <Touchable
           style={styles.song}
-          onPress={() => navigation.navigate('SongDetail', { songRef })}
+          onPress={() => navigation.navigate('SongDetail', { songRef, isOverLogForm: true })}
         >
           <SongHeading songRef={songRef} />
         </Touchable>

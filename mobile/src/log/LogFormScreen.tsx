@@ -1,4 +1,5 @@
 import {
+  copyKey,
   isNewBestScore,
   planDeleteRow,
   planRestoreSong,
@@ -57,11 +58,14 @@ export function LogFormScreen({ navigation, route }: ScreenProps<'LogForm'>): Re
   // Song detail, opened from this form, returns the key chosen there through the route.
   const { setFieldValue } = form
   useEffect(() => {
-    if (key) void setFieldValue('key', key, false)
+    if (key) void setFieldValue('key', copyKey(key), false)
   }, [key, setFieldValue])
 
   async function savePerformance(values: LogFormValues): Promise<void> {
     if (hasSavedRef.current) return
+    // Writing untouched values back would revert an edit that sync has pulled meanwhile.
+    if (editedPerformance && !form.dirty) return closeForm()
+
     const input = createPerformanceInput(
       editedId ?? services.createId(),
       library.resolveSongRef(songRef),
@@ -74,12 +78,16 @@ export function LogFormScreen({ navigation, route }: ScreenProps<'LogForm'>): Re
       ...planRestoreSong(context, openedSong),
       ...planSavePerformance(context, input)
     ]
-    if (!(await saveRows(plan, message))) return
+    if (await saveRows(plan, message)) closeForm(editedPerformance ? undefined : input.id)
+  }
 
+  /** A new performance is shown in History. An edit returns to where it began. */
+  function closeForm(savedPerformanceId?: string): void {
     hasSavedRef.current = true
     allowLeaving()
-    if (editedPerformance) navigation.goBack()
-    else navigation.popTo('Home', { screen: 'History', params: { savedPerformanceId: input.id } })
+    if (savedPerformanceId)
+      navigation.popTo('Home', { screen: 'History', params: { savedPerformanceId } })
+    else navigation.goBack()
   }
 
   async function deletePerformance(id: string): Promise<void> {
@@ -87,9 +95,7 @@ export function LogFormScreen({ navigation, route }: ScreenProps<'LogForm'>): Re
       (context) => planDeleteRow(context, 'performances', id),
       t('log.form.deleted')
     )
-    if (!changes?.length) return
-    allowLeaving()
-    navigation.goBack()
+    if (changes?.length) closeForm()
   }
 
   return (

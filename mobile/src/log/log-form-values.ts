@@ -2,6 +2,7 @@ import {
   MAX_LENGTH,
   MAX_TAGS_PER_PERFORMANCE,
   ORIGINAL_KEY,
+  copyKey,
   countCodePoints,
   findTagNameProblem,
   formatScore,
@@ -37,7 +38,7 @@ export function createNewValues(
   machine: string | null
 ): LogFormValues {
   return {
-    key: key ?? ORIGINAL_KEY,
+    key: copyKey(key ?? ORIGINAL_KEY),
     rating: null,
     scoreText: '',
     machine,

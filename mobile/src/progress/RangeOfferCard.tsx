@@ -1,4 +1,4 @@
-import { planSaveRange, type RangeOffer } from '@keyhako/core'
+import { planAdjustRange, type RangeOffer } from '@keyhako/core'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -52,7 +52,7 @@ export function RangeOfferCard({ offer }: { offer: RangeOffer }): ReactElement {
             note: formatNote(offeredNote)
           })}
           onPress={() =>
-            saveRows(() => planSaveRange(offer.offeredRange, 'manual'), t('range.saved'))
+            saveRows((context) => planAdjustRange(context, offer.offeredRange), t('range.saved'))
           }
         />
         <Button

@@ -3,7 +3,6 @@ import Info from 'lucide-react-native/icons/info'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RangeCard } from '../common/RangeCard'
-import { useSaveRange } from '../common/use-save-range'
 import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
 import { Sheet } from '../ui/Sheet'
@@ -12,6 +11,7 @@ import { Text } from '../ui/Text'
 interface QuickSetupResultSheetProps {
   range: DerivedRange<ProbeSong>
   tickedCount: number
+  onSave(): unknown
   onClose(): void
 }
 
@@ -20,16 +20,10 @@ const OUTLIER_ENDS = ['lowOutliers', 'highOutliers'] as const
 export function QuickSetupResultSheet({
   range,
   tickedCount,
+  onSave,
   onClose
 }: QuickSetupResultSheetProps): ReactElement {
   const { t } = useTranslation()
-  const saveRange = useSaveRange()
-
-  function saveAndClose(): Promise<void> {
-    onClose()
-    return saveRange(range, 'quick')
-  }
-
   return (
     <Sheet title={t('range.setup.quick')} onClose={onClose}>
       <RangeCard title={t('range.yourRange')} range={range} />
@@ -43,7 +37,7 @@ export function QuickSetupResultSheet({
           })}
         />
       ))}
-      <Button label={t('range.saveRange')} onPress={saveAndClose} />
+      <Button label={t('range.saveRange')} onPress={onSave} />
       <Button variant="quiet" label={t('range.quick.goBack')} onPress={onClose} />
     </Sheet>
   )

@@ -5,6 +5,8 @@ import { useWindowDimensions } from 'react-native'
 import type { ScreenProps } from '../app/routes'
 import { RangeCard } from '../common/RangeCard'
 import { useCatalogSongs } from '../common/use-catalog-songs'
+import { useDiscardGuard } from '../common/use-discard-guard'
+import { useSaveRange } from '../common/use-save-range'
 import { Button } from '../ui/Button'
 import { ErrorText } from '../ui/ErrorText'
 import { Screen } from '../ui/Screen'
@@ -28,6 +30,8 @@ export function QuickSetupScreen({ navigation }: ScreenProps<'QuickSetup'>): Rea
   const [tickedIds, setTickedIds] = useState<readonly string[]>([])
   const [hasTriedTooEarly, setHasTriedTooEarly] = useState(false)
   const resultSheet = useSheet()
+  const { discardSheet, allowLeaving } = useDiscardGuard(tickedIds.length >= MIN_QUICK_SETUP_SONGS)
+  const saveRange = useSaveRange(allowLeaving)
   const { height, fontScale } = useWindowDimensions()
   const hasRoomForPreview = !useIsKeyboardVisible() && height / fontScale >= MIN_HEIGHT_FOR_PREVIEW
 
@@ -86,9 +90,14 @@ export function QuickSetupScreen({ navigation }: ScreenProps<'QuickSetup'>): Rea
         <QuickSetupResultSheet
           range={range}
           tickedCount={tickedSongs.length}
+          onSave={() => {
+            resultSheet.closeSheet()
+            return saveRange(range, 'quick')
+          }}
           onClose={resultSheet.closeSheet}
         />
       )}
+      {discardSheet}
     </Screen>
   )
 }

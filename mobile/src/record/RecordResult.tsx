@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { RangeCard } from '../common/RangeCard'
+import { useDiscardGuard } from '../common/use-discard-guard'
 import { useNoteFormatter } from '../common/use-note-formatter'
 import { useSaveRange } from '../common/use-save-range'
 import { Button } from '../ui/Button'
@@ -31,7 +32,8 @@ export function RecordResult({
 }: RecordResultProps): ReactElement {
   const { t } = useTranslation()
   const formatNote = useNoteFormatter()
-  const saveRange = useSaveRange()
+  const { discardSheet, allowLeaving } = useDiscardGuard(true)
+  const saveRange = useSaveRange(allowLeaving)
   const problem = findRangeProblem(range)
 
   function renderStep(step: RecordStep): ReactElement {
@@ -88,6 +90,7 @@ export function RecordResult({
           {t('record.privacy')}
         </Text>
       </ScrollContent>
+      {discardSheet}
     </Screen>
   )
 }

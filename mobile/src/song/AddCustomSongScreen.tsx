@@ -2,11 +2,12 @@ import {
   chooseDisplayedKey,
   findCustomSongByName,
   getSongRef,
-  planSaveCustomSong,
+  hasRangeConflict,
+  planAddCustomSong,
   suggestKeyForSong,
   type Song
 } from '@keyhako/core'
-import { useFormik } from 'formik'
+import { useFormik, type FormikErrors } from 'formik'
 import Library from 'lucide-react-native/icons/library'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -14,12 +15,17 @@ import type { ScreenProps } from '../app/routes'
 import { useDiscardGuard } from '../common/use-discard-guard'
 import { useListActions } from '../common/use-list-actions'
 import { useSave } from '../common/use-save'
-import { useAppData, useLibrary } from '../data/hooks'
+import { useLibrary } from '../data/hooks'
 import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
 import { Screen } from '../ui/Screen'
 import { StackHeader } from '../ui/StackHeader'
-import { sanitizeCustomSong, validateCustomSong, type CustomSongValues } from './custom-song-values'
+import {
+  BLANK_CUSTOM_SONG,
+  sanitizeCustomSong,
+  validateCustomSong,
+  type CustomSongValues
+} from './custom-song-values'
 import { CustomSongFields } from './CustomSongFields'
 import { useCatalogMatch } from './use-catalog-match'
 
@@ -29,27 +35,28 @@ export function AddCustomSongScreen({
 }: ScreenProps<'AddCustomSong'>): ReactElement {
   const { title, destination } = route.params
   const { t } = useTranslation()
-  const { services } = useAppData()
   const library = useLibrary((current) => current)
   const { saveRows } = useSave()
   const { addToMyList } = useListActions()
 
   const form = useFormik<CustomSongValues>({
-    initialValues: { title, artist: '', originalLow: null, originalHigh: null },
-    validate: (values) => validateCustomSong(t, values),
+    initialValues: { ...BLANK_CUSTOM_SONG, title },
+    validate: validateSong,
     onSubmit: saveSong
   })
   const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty)
   const catalogSong = useCatalogMatch(form.values)
 
+  function validateSong(values: CustomSongValues): FormikErrors<CustomSongValues> {
+    const errors = validateCustomSong(t, values)
+    return hasRangeConflict(library, values)
+      ? { ...errors, title: t('song.custom.duplicate') }
+      : errors
+  }
+
   async function saveSong(values: CustomSongValues): Promise<void> {
     const input = sanitizeCustomSong(values)
-    const existingSong = findCustomSongByName(library, input)
-    // Typing a song again reuses it, and changes it only to add a range.
-    if (!existingSong || input.originalLow !== null) {
-      const id = existingSong?.id ?? services.createId()
-      if (!(await saveRows((context) => planSaveCustomSong(context, { ...input, id })))) return
-    }
+    if (!(await saveRows((context) => planAddCustomSong(context, input)))) return
     await continueWithSong(findCustomSongByName(library, input)!)
   }
 

@@ -2,10 +2,10 @@ import {
   findCustomSongByName,
   isSongReferenced,
   planDeleteRow,
-  planSaveCustomSong
+  planSaveCustomSong,
+  type WritePlan
 } from '@keyhako/core'
 import { useFormik, type FormikErrors } from 'formik'
-import Link from 'lucide-react-native/icons/link'
 import Trash2 from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -17,7 +17,12 @@ import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 import { Screen } from '../ui/Screen'
 import { StackHeader } from '../ui/StackHeader'
-import { sanitizeCustomSong, validateCustomSong, type CustomSongValues } from './custom-song-values'
+import {
+  BLANK_CUSTOM_SONG,
+  sanitizeCustomSong,
+  validateCustomSong,
+  type CustomSongValues
+} from './custom-song-values'
 import { CustomSongFields } from './CustomSongFields'
 
 export function EditCustomSongScreen({
@@ -27,9 +32,13 @@ export function EditCustomSongScreen({
   const { songId } = route.params
   const { t } = useTranslation()
   const library = useLibrary((current) => current)
-  const canDelete = useLibrary(() => !isSongReferenced(library, { kind: 'custom', id: songId }))
+  const isReferenced = useLibrary(() => isSongReferenced(library, { kind: 'custom', id: songId }))
+  const isBeingLogged = navigation.getState().routes.some(({ name }) => name === 'LogForm')
   const { saveRows } = useSave()
-  const [initialValues] = useState(() => sanitizeCustomSong(library.getRow('customSongs', songId)!))
+  // A song whose stored value was damaged has no row, and is named again here.
+  const [initialValues] = useState(() =>
+    sanitizeCustomSong(library.getRow('customSongs', songId) ?? BLANK_CUSTOM_SONG)
+  )
 
   const form = useFormik({ initialValues, validate: validateSong, onSubmit: saveSong })
   const { discardSheet, allowLeaving } = useDiscardGuard(form.dirty)
@@ -44,20 +53,15 @@ export function EditCustomSongScreen({
 
   async function saveSong(values: CustomSongValues): Promise<void> {
     const input = { ...sanitizeCustomSong(values), id: songId }
-    if (!(await saveRows((context) => planSaveCustomSong(context, input), t('song.custom.saved'))))
-      return
+    const plan: WritePlan = (context) => planSaveCustomSong(context, input)
+    if (!(await saveRows(plan, t('song.custom.saved')))) return
     allowLeaving()
     if (navigation.isFocused()) navigation.goBack()
   }
 
   async function deleteSong(): Promise<void> {
-    if (
-      !(await saveRows(
-        (context) => planDeleteRow(context, 'customSongs', songId),
-        t('song.custom.deleted')
-      ))
-    )
-      return
+    const plan: WritePlan = (context) => planDeleteRow(context, 'customSongs', songId)
+    if (!(await saveRows(plan, t('song.custom.deleted')))) return
     allowLeaving()
     navigation.popTo('Home')
   }
@@ -66,7 +70,7 @@ export function EditCustomSongScreen({
     <Screen
       header={
         <StackHeader title={t('song.custom.editTitle')}>
-          {canDelete && (
+          {!isReferenced && !isBeingLogged && (
             <IconButton
               icon={Trash2}
               color="danger"
@@ -78,14 +82,7 @@ export function EditCustomSongScreen({
       }
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}
     >
-      <CustomSongFields form={form}>
-        <Button
-          variant="link"
-          icon={Link}
-          label={t('song.link.title')}
-          onPress={() => navigation.navigate('LinkCustomSong', { songId })}
-        />
-      </CustomSongFields>
+      <CustomSongFields form={form} />
       {discardSheet}
     </Screen>
   )

@@ -1,4 +1,4 @@
-import { isCatalogSong, type CatalogSong } from '@keyhako/core'
+import { getSongRange, isCatalogSong, type CatalogSong } from '@keyhako/core'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -30,8 +30,7 @@ export function LinkCustomSongScreen({
   const catalogSongs = useSongSearch(query.trim() || title).filter(isCatalogSong)
 
   async function selectSong(catalogSong: CatalogSong): Promise<void> {
-    if (await linkSong(songId, catalogSong))
-      navigation.popTo('SongDetail', { songRef: { kind: 'custom', id: songId } })
+    if ((await linkSong(songId, catalogSong)) && navigation.isFocused()) navigation.goBack()
   }
 
   return (
@@ -52,7 +51,13 @@ export function LinkCustomSongScreen({
         scrollResetKey={query}
         keyExtractor={(song) => song.id}
         renderItem={({ item: song }) => (
-          <SongRow title={song.title} subtitle={song.artist} onPress={() => selectSong(song)} />
+          <SongRow
+            title={song.title}
+            subtitle={
+              getSongRange(song) ? song.artist : `${song.artist} · ${t('song.link.noRange')}`
+            }
+            onPress={() => selectSong(song)}
+          />
         )}
         ListEmptyComponent={
           <EmptyState

@@ -1,4 +1,4 @@
-import type { CustomSong } from '@keyhako/core'
+import { getSongRange, type CustomSong } from '@keyhako/core'
 import Link from 'lucide-react-native/icons/link'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -6,12 +6,12 @@ import { Banner } from '../ui/Banner'
 import { useCatalogMatch } from './use-catalog-match'
 import { useSongLinker } from './use-song-linker'
 
-/** Offers to link a custom song once the catalogue has it. */
+/** Offers to link a custom song once the catalogue has it, unless that would lose its range. */
 export function LinkOffer({ customSong }: { customSong: CustomSong }): ReactElement | null {
   const { t } = useTranslation()
   const linkSong = useSongLinker()
   const catalogSong = useCatalogMatch(customSong)
-  if (!catalogSong) return null
+  if (!catalogSong || (getSongRange(customSong) && !getSongRange(catalogSong))) return null
   return (
     <Banner
       icon={Link}

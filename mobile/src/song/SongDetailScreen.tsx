@@ -1,18 +1,19 @@
-import { chooseDisplayedKey, isCatalogSong, type Performance, type SongKey } from '@keyhako/core'
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
-import ListCheck from 'lucide-react-native/icons/list-check'
-import ListPlus from 'lucide-react-native/icons/list-plus'
+import {
+  ORIGINAL_KEY,
+  chooseDisplayedKey,
+  isCatalogSong,
+  isSameKey,
+  type Performance
+} from '@keyhako/core'
+import Link from 'lucide-react-native/icons/link'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { useCallback, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { ScreenProps } from '../app/routes'
 import { SongHeading } from '../common/SongHeading'
-import { useListActions } from '../common/use-list-actions'
 import { useSongKeys } from '../common/use-song-keys'
 import { useLibrary, useSong } from '../data/hooks'
-import { Button } from '../ui/Button'
-import { Columns } from '../ui/Columns'
 import { IconButton } from '../ui/IconButton'
 import { List } from '../ui/List'
 import { Screen } from '../ui/Screen'
@@ -23,71 +24,52 @@ import { spacing } from '../ui/tokens'
 import { KeyCard } from './KeyCard'
 import { LinkOffer } from './LinkOffer'
 import { PastPerformanceRow } from './PastPerformanceRow'
+import { SongActions } from './SongActions'
 import { SongProgress } from './SongProgress'
 
 export function SongDetailScreen({ navigation, route }: ScreenProps<'SongDetail'>): ReactElement {
-  const { songRef } = route.params
+  const { songRef, key: initialKey, isOverLogForm = false } = route.params
   const { t } = useTranslation()
   const song = useSong(songRef)
+  const { kind, id: songId } = useLibrary((library) => library.resolveSongRef(songRef))
   const history = useLibrary((library) => library.findSongHistory(songRef))
-  const isInMyList = useLibrary((library) => library.findListEntry(songRef) !== undefined)
-  const { addToMyList, addToSetlist } = useListActions()
-  const knownKeys = useSongKeys(songRef)
-  const [chosenKey, setChosenKey] = useState<SongKey | null>(null)
+  const songKeys = useSongKeys(songRef)
+  const isInitialKeyPlanned = initialKey && !isSameKey(initialKey, ORIGINAL_KEY)
+  const knownKeys = isInitialKeyPlanned ? { ...songKeys, planned: initialKey } : songKeys
+  const [chosenKey, setChosenKey] = useState(initialKey)
   const key = chosenKey ?? chooseDisplayedKey('browse', knownKeys) ?? knownKeys.planned
-  const customSong = song && !isCatalogSong(song) ? song : null
-
-  function openLogForm(): void {
-    // A form underneath this screen is for the same song, and may hold unsaved input.
-    if (navigation.getState().routes.at(-2)?.name !== 'LogForm')
-      navigation.navigate('LogForm', { songRef, key })
-    else if (chosenKey) navigation.popTo('LogForm', { songRef, key: chosenKey }, { merge: true })
-    else navigation.goBack()
-  }
 
   const renderPerformance = useCallback(
     ({ item }: { item: Performance }) => (
-      <PastPerformanceRow
-        performance={item}
-        onPress={() => navigation.navigate('LogForm', { songRef, performanceId: item.id })}
-      />
+      <PastPerformanceRow performance={item} isEditable={!isOverLogForm} />
     ),
-    [navigation, songRef]
+    [isOverLogForm]
   )
 
   return (
     <Screen
       header={
         <StackHeader>
-          {customSong && (
+          {kind === 'custom' && song && (
+            <IconButton
+              icon={Link}
+              label={t('song.link.title')}
+              onPress={() => navigation.navigate('LinkCustomSong', { songId })}
+            />
+          )}
+          {kind === 'custom' && (
             <IconButton
               icon={Pencil}
               label={t('song.custom.editTitle')}
-              onPress={() => navigation.navigate('EditCustomSong', { songId: customSong.id })}
+              onPress={() => navigation.navigate('EditCustomSong', { songId })}
             />
           )}
         </StackHeader>
       }
       footer={
-        <>
-          <Columns>
-            <Button
-              variant="secondary"
-              icon={isInMyList ? ListCheck : ListPlus}
-              label={t('song.addToMyList')}
-              accessibilityLabel={t('song.addToMyListLabel')}
-              onPress={() => addToMyList(songRef, key)}
-            />
-            <Button
-              variant="secondary"
-              icon={CalendarPlus}
-              label={t('song.addToSetlist')}
-              accessibilityLabel={t('song.addToSetlistLabel')}
-              onPress={() => addToSetlist([{ songRef, key: chosenKey }])}
-            />
-          </Columns>
-          <Button label={t('song.logSong')} onPress={openLogForm} />
-        </>
+        (song || history) && (
+          <SongActions songRef={songRef} songKey={key} isOverLogForm={isOverLogForm} />
+        )
       }
     >
       <List
@@ -97,7 +79,7 @@ export function SongDetailScreen({ navigation, route }: ScreenProps<'SongDetail'
         ListHeaderComponent={
           <View style={styles.header}>
             <SongHeading isLarge songRef={songRef} />
-            {customSong && <LinkOffer customSong={customSong} />}
+            {song && !isCatalogSong(song) && <LinkOffer customSong={song} />}
             {song && (
               <KeyCard song={song} knownKeys={knownKeys} songKey={key} onChooseKey={setChosenKey} />
             )}

@@ -4,6 +4,13 @@ import type { TFunction } from 'i18next'
 
 export type CustomSongValues = Omit<CustomSongInput, 'id'>
 
+export const BLANK_CUSTOM_SONG: CustomSongValues = {
+  title: '',
+  artist: '',
+  originalLow: null,
+  originalHigh: null
+}
+
 export function sanitizeCustomSong(values: CustomSongValues): CustomSongValues {
   const { title, artist, originalLow, originalHigh } = values
   return { title: sanitizeText(title), artist: sanitizeText(artist), originalLow, originalHigh }

@@ -17,9 +17,7 @@ export function createHeadline(
   suggestion: KeySuggestion
 ): string {
   const key = formatKeyShift(songKey.keyShift)
-  const isExplainedByEnd =
-    fit.status === 'fits' || (decidedBy !== 'centre' && fit.semitonesAbove === 0)
-  return isSameKey(songKey, suggestion) && isExplainedByEnd
+  return isSameKey(songKey, suggestion) && decidedBy !== null
     ? t(`song.headline.${decidedBy}`, { key })
     : t(`song.headline.${fit.status}`, { key })
 }

@@ -70,3 +70,7 @@ test('describes a chosen key that is too high', () => {
     explainInWords({ low: 43, high: 68 }, { low: 47, high: 71 }, { keyShift: -2, octaveShift: 0 })
   ).toEqual(['−2 goes past your range', 'The top note stays 1 semitone out of reach.'])
 })
+
+test('does not call a key centred when ±7 stopped it short of the centre', () => {
+  expect(explainInWords({ low: 43, high: 68 }, { low: 64, high: 74 })[0]).toBe('−7 fits your range')
+})

@@ -1,5 +1,7 @@
 import {
+  hasRangeConflict,
   isNewBestScore,
+  planAddCustomSong,
   planAddListEntry,
   planAddSetlistItems,
   planDeleteRow,
@@ -108,7 +110,31 @@ describe('deleting and undoing', () => {
   })
 })
 
+describe('adding a custom song again', () => {
+  const rangedInput = { title: 'ＬＥＭＯＮ', artist: '', originalLow: 50, originalHigh: 69 }
+
+  test('gives it a missing range and keeps its spelling', async () => {
+    await saveCustomSong()
+    await saveRows((context) => planAddCustomSong(context, rangedInput))
+    expect(phone.getLibrary().listCustomSongs()).toMatchObject([
+      { title: 'Lemon', originalLow: 50 }
+    ])
+  })
+
+  test('with another range is a conflict', async () => {
+    await saveRows((context) => planAddCustomSong(context, rangedInput))
+    expect(hasRangeConflict(phone.getLibrary(), { ...rangedInput, originalHigh: 72 })).toBe(true)
+  })
+})
+
 describe('linking a custom song', () => {
+  test('is not undone by a later edit of that song', async () => {
+    const { customRef, changes } = await saveCustomSong()
+    await saveRows((context) => planMergeCustomSong(context, customRef.id, songRef))
+    await saveRows((context) => planSaveCustomSong(context, changes[0].written.row))
+    expect(phone.getLibrary().resolveSongRef(customRef)).toEqual(songRef)
+  })
+
   test('joins the two histories by writing one row', async () => {
     const { customRef } = await saveCustomSong()
     await savePerformance(phone, { songRef: customRef })

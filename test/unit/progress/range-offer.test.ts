@@ -66,7 +66,14 @@ describe('a wider range', () => {
     expect(findOffer(songs)).toBeNull()
   })
 
-  test('ignores what was sung before the range was saved', () => {
+  test('counts what was sung shortly before the range was saved', () => {
+    const songs = createSongs([69, 69, 69], { rating: 5 })
+    expect(findOffer(songs, { savedAt: '2026-02-01T00:00:00.000Z' })).toMatchObject({
+      offeredNote: 69
+    })
+  })
+
+  test('ignores what was sung long before the range was saved', () => {
     const songs = createSongs([69, 69, 69], { rating: 5 })
     expect(findOffer(songs, { savedAt: '2026-06-01T00:00:00.000Z' })).toBeNull()
   })

@@ -17,6 +17,7 @@ export const common = {
   tooLong: 'Keep it to {{limit}} characters.',
   saveFailed: "Couldn't save. Free some space on your phone and try again.",
   soundFailed: "Couldn't play the note.",
+  unnamedSong: 'Unnamed song',
   missingSong: 'Song not downloaded yet',
   tabs: {
     Log: 'Log',

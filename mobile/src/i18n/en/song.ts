@@ -34,6 +34,7 @@ export const song = {
   addToMyListLabel: 'Add to My List',
   addToSetlist: "Today's setlist",
   addToSetlistLabel: "Add to today's setlist",
+  useKey: 'Use key {{key}}',
   logSong: 'Log this song',
   custom: {
     editTitle: 'Edit custom song',
@@ -57,6 +58,7 @@ export const song = {
       'Choose the catalogue song that “{{title}}” is. Its history and list entries move with it.',
     noResultsHint: 'Try another spelling, or search by artist.',
     action: 'Link',
+    noRange: 'range unknown',
     linked: 'Linked to {{title}}'
   }
 } as const

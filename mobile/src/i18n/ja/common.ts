@@ -19,6 +19,7 @@ export const common: JapaneseStrings<typeof english> = {
   tooLong: '{{limit}}文字以内で入力してください。',
   saveFailed: '保存できませんでした。端末の空き容量を増やして、もう一度お試しください。',
   soundFailed: '音を再生できませんでした。',
+  unnamedSong: '曲名なし',
   missingSong: '未ダウンロードの曲',
   tabs: {
     Log: '記録',

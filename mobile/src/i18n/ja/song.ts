@@ -34,6 +34,7 @@ export const song: JapaneseStrings<typeof english> = {
   addToMyListLabel: 'マイリストに追加',
   addToSetlist: 'セトリ',
   addToSetlistLabel: '今日のセトリに追加',
+  useKey: 'キー{{key}}にする',
   logSong: 'この曲を記録',
   custom: {
     editTitle: '登録した曲を編集',
@@ -56,6 +57,7 @@ export const song: JapaneseStrings<typeof english> = {
     instruction: '「{{title}}」と同じ曲を選んでください。履歴とリストはそのまま引き継がれます。',
     noResultsHint: '別の表記や歌手名で検索してみてください。',
     action: '統合',
+    noRange: '音域不明',
     linked: '「{{title}}」に統合しました'
   }
 }

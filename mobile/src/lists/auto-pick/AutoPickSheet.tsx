@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useListActions } from '../../common/use-list-actions'
 import { useSave } from '../../common/use-save'
+import { useSongOpener } from '../../common/use-song-opener'
 import { useAppData, useLibrary, usePlanLimits } from '../../data/hooks'
 import { Button } from '../../ui/Button'
 import { Columns } from '../../ui/Columns'
@@ -39,6 +40,7 @@ export function AutoPickSheet({
   const { addToSetlist } = useListActions()
   const setlistItem = useLibrary((library) => findSessionItem(library, sessionDate, songRef))
   const key = useSessionKey(songRef, setlistItem)
+  const openSong = useSongOpener(songRef, key)
   const limit = usePlanLimits().autoPicksPerSession
   const remaining = Math.max(0, limit - usePickCount(sessionDate))
 
@@ -55,11 +57,7 @@ export function AutoPickSheet({
 
   return (
     <Sheet title={t('lists.pick.title')} onClose={onClose}>
-      <PickedSong
-        songRef={songRef}
-        songKey={key}
-        onPress={() => navigation.navigate('SongDetail', { songRef })}
-      />
+      <PickedSong songRef={songRef} songKey={key} onPress={openSong} />
       <PickReasonText songRef={songRef} />
       <Button icon={MicVocal} label={t('lists.pick.sing')} onPress={openLogForm} />
       <Columns>

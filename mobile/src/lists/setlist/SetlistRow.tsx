@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSave } from '../../common/use-save'
 import { useSongName } from '../../common/use-song-name'
+import { useSongOpener } from '../../common/use-song-opener'
 import { useAppData, useLibrary } from '../../data/hooks'
 import { CheckMark } from '../../ui/CheckMark'
 import { KeyButton } from '../../ui/KeyButton'
@@ -39,6 +40,7 @@ export const SetlistRow = memo(function SetlistRow({
   const { saveRows } = useSave()
   const { title, artist } = useSongName(songRef)
   const key = useSessionKey(songRef, item)
+  const openSong = useSongOpener(songRef, key)
   const score = useLibrary(
     (library) =>
       (sung ? findSessionPerformance(library, clock.getNow(), songRef)?.score : null) ?? null
@@ -84,11 +86,7 @@ export const SetlistRow = memo(function SetlistRow({
         }
         trailing={
           <>
-            <KeyButton
-              songKey={key}
-              songTitle={title}
-              onPress={() => navigation.navigate('SongDetail', { songRef })}
-            />
+            <KeyButton songKey={key} songTitle={title} onPress={openSong} />
             <DragHandle itemId={id} title={title} />
           </>
         }
