@@ -49,7 +49,7 @@ export function ResendCodeButton({ address, onErrorChange }: ResendCodeButtonPro
 
   return isWaiting ? (
     <View style={styles.countdown}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.text}>
         {t('account.code.resendIn', { seconds: remainingSeconds })}
       </Text>
     </View>
@@ -59,5 +59,6 @@ export function ResendCodeButton({ address, onErrorChange }: ResendCodeButtonPro
 }
 
 const styles = StyleSheet.create({
-  countdown: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' }
+  countdown: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  text: { textAlign: 'center' }
 })

@@ -10,10 +10,13 @@ interface KeyChoicesProps {
   onSelect(key: SongKey): void
 }
 
-/** One-tap chips for a song's known keys. Put them in a ChipGroup. */
+/** One chip for each of a song's known keys, under its first name. Put them in a ChipGroup. */
 export function KeyChoices({ choices, selectedKey, onSelect }: KeyChoicesProps): ReactElement[] {
   const { t } = useTranslation()
-  return choices.map(({ name, key }) => (
+  const distinctChoices = choices.filter(
+    ({ key }, index) => index === choices.findIndex((choice) => isSameKey(choice.key, key))
+  )
+  return distinctChoices.map(({ name, key }) => (
     <Chip
       key={name}
       label={t(`key.choice.${name}`, { key: describeKeyBriefly(t, key) })}

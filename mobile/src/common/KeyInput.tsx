@@ -66,7 +66,7 @@ export function KeyInput({ label, songRef, songKey, onChange }: KeyInputProps): 
             {songKey ? formatKeyShift(keyShift) : '?'}
           </Text>
           {octaveShift !== 0 && (
-            <Text variant="label" color="accent">
+            <Text variant="label" color="accent" style={styles.octave}>
               {describeOctave(t, octaveShift)}
             </Text>
           )}
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
     borderColor: colors.lineStrong,
     backgroundColor: colors.control
   },
-  value: { flex: 1, alignItems: 'center' }
+  value: { flex: 1, alignItems: 'center' },
+  octave: { textAlign: 'center' }
 })

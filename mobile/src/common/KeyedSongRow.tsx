@@ -1,5 +1,5 @@
 import { chooseDisplayedKey, type RowKind, type SongKey, type SongRef } from '@keyhako/core'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { KeyButton } from '../ui/KeyButton'
 import { SongRow, type SongRowProps } from '../ui/SongRow'
 import { useSongKeys } from './use-song-keys'
@@ -11,8 +11,6 @@ interface KeyedSongRowProps extends Omit<SongRowProps, 'title' | 'subtitle' | 'o
   rowKind: RowKind
   /** A setlist row's own key, which comes before the key planned in My List. */
   plannedKey?: SongKey | null
-  /** Text shown after the artist. */
-  annotation?: ReactNode
   /** Receives the key that the row shows. */
   onPress(key: SongKey | null): void
 }
@@ -22,7 +20,6 @@ export function KeyedSongRow({
   songRef,
   rowKind,
   plannedKey,
-  annotation,
   onPress,
   trailing,
   ...rowProps
@@ -35,16 +32,7 @@ export function KeyedSongRow({
     <SongRow
       {...rowProps}
       title={title}
-      subtitle={
-        annotation ? (
-          <>
-            {artist && `${artist} · `}
-            {annotation}
-          </>
-        ) : (
-          artist
-        )
-      }
+      subtitle={artist}
       onPress={() => onPress(key)}
       trailing={
         <>

@@ -9,11 +9,14 @@ import { spacing } from '../ui/tokens'
 
 interface PerformanceSummaryProps {
   performance: Pick<Performance, 'rating' | 'score' | 'sungAt' | 'memo'>
+  /** Set it under a heading that already names the day. */
+  isDateHidden?: boolean
 }
 
 /** Stars, score and date on one line, and the memo's first line under it. */
 export function PerformanceSummary({
-  performance: { rating, score, sungAt, memo }
+  performance: { rating, score, sungAt, memo },
+  isDateHidden
 }: PerformanceSummaryProps): ReactElement {
   const { formatRecentDate } = useDateFormatter()
   const { clock } = useAppData().services
@@ -22,9 +25,11 @@ export function PerformanceSummary({
       <View style={styles.figures}>
         {rating !== null && <Stars rating={rating} />}
         <Text variant="monoCaption">{score === null ? '–' : formatScore(score)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {formatRecentDate(sungAt, clock.getNow())}
-        </Text>
+        {!isDateHidden && (
+          <Text variant="caption" color="textSecondary">
+            {formatRecentDate(sungAt, clock.getNow())}
+          </Text>
+        )}
       </View>
       {memo !== null && (
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

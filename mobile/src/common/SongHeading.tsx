@@ -3,10 +3,14 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { SongTile } from '../ui/SongTile'
 import { Text } from '../ui/Text'
-import { spacing } from '../ui/tokens'
+import { spacing, type TextVariant } from '../ui/tokens'
+import { useIsStacked } from '../ui/use-window-fit'
 import { useSongName } from './use-song-name'
 
-/** A song's tile, full title and artist, at the top of a screen or sheet. */
+const MAX_LARGE_TITLE_LENGTH = 12
+const MAX_HEADING_LENGTH = 24
+
+/** A song's tile, title and artist, at the top of a screen or sheet. A large one is never cut. */
 export function SongHeading({
   songRef,
   isLarge = false
@@ -15,20 +19,28 @@ export function SongHeading({
   isLarge?: boolean
 }): ReactElement {
   const { title, artist } = useSongName(songRef)
+  const hasTile = !useIsStacked()
   return (
     <View style={styles.row}>
-      <SongTile title={title} size={isLarge ? 64 : 52} />
+      {hasTile && <SongTile title={title} size={isLarge ? 64 : 52} />}
       <View style={styles.text}>
-        <Text variant={isLarge && title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading'}>
+        <Text variant={chooseTitleVariant(title, isLarge)} numberOfLines={isLarge ? undefined : 3}>
           {title}
         </Text>
-        {artist !== '' && <Text color="textSecondary">{artist}</Text>}
+        {artist !== '' && (
+          <Text color="textSecondary" numberOfLines={isLarge ? undefined : 1}>
+            {artist}
+          </Text>
+        )}
       </View>
     </View>
   )
 }
 
-const MAX_LARGE_TITLE_LENGTH = 16
+function chooseTitleVariant({ length }: string, isLarge: boolean): TextVariant {
+  if (length > MAX_HEADING_LENGTH) return 'strong'
+  return isLarge && length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading'
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

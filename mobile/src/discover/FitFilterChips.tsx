@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Chip } from '../ui/Chip'
-import { ChipGroup } from '../ui/ChipGroup'
+import { ChipScroller } from '../ui/ChipScroller'
 import { OptionSheet } from '../ui/OptionSheet'
 import { useSheet } from '../ui/use-sheet'
 import { ArtistSheet } from './ArtistSheet'
@@ -30,7 +30,7 @@ export function FitFilterChips({ index, filter, onChange }: FitFilterChipsProps)
 
   return (
     <>
-      <ChipGroup>
+      <ChipScroller>
         <Chip
           label={t('discover.fits.originalKeyOnly')}
           icon={filter.isOriginalKeyOnly ? Check : undefined}
@@ -47,7 +47,7 @@ export function FitFilterChips({ index, filter, onChange }: FitFilterChipsProps)
           value={filter.artist}
           onPress={artistSheet.openSheet}
         />
-      </ChipGroup>
+      </ChipScroller>
       {genreSheet.isOpen && (
         <OptionSheet
           title={t('discover.fits.genre')}

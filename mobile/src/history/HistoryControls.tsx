@@ -2,12 +2,11 @@ import { HISTORY_ORDERS, SIGNATURE_ORDERS, type MoodTag } from '@keyhako/core'
 import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
 import { Chip } from '../ui/Chip'
+import { ChipScroller } from '../ui/ChipScroller'
 import { OptionSheet } from '../ui/OptionSheet'
 import { SearchField } from '../ui/SearchField'
 import { Segments } from '../ui/Segments'
-import { spacing } from '../ui/tokens'
 import { useSheet } from '../ui/use-sheet'
 import type { ChangeView, HistoryView } from './use-history-view'
 
@@ -40,13 +39,7 @@ export function HistoryControls({ view, tags, onChange }: HistoryControlsProps):
         value={view.segment}
         onChange={(segment) => onChange({ segment })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         <Chip
           icon={ArrowDownWideNarrow}
           color="accent"
@@ -62,7 +55,7 @@ export function HistoryControls({ view, tags, onChange }: HistoryControlsProps):
             onPress={() => onChange({ tagId: id === view.tagId ? null : id })}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
       {orderSheet.isOpen && (
         <OptionSheet
           title={t('history.sortTitle')}
@@ -75,8 +68,3 @@ export function HistoryControls({ view, tags, onChange }: HistoryControlsProps):
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  chipScroller: { flexGrow: 0, marginHorizontal: -spacing.gutter, marginBottom: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter }
-})

@@ -3,31 +3,36 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '../ui/Text'
-import { MIN_TOUCH_SIZE, addOpacity, colors, pickHue, radii, spacing } from '../ui/tokens'
+import { MIN_TOUCH_SIZE, addOpacity, colors, radii, spacing } from '../ui/tokens'
 import { Touchable } from '../ui/Touchable'
 
 interface MoodBubbleProps {
   mood: MoodList
   /** From 0 to 1. It sets the size of the name. */
   weight: number
+  hue: string
   isSelected: boolean
   onPress(): void
 }
 
 const MIN_FONT_SIZE = 14
-const MAX_FONT_SIZE = 25
+const MAX_FONT_SIZE = 23
+/** The width of a line of the cloud on a narrow phone. A Japanese character is one font size wide. */
+const MAX_NAME_WIDTH = 230
 
 /** One tag of the cloud, with its number of different songs. */
 export function MoodBubble({
   mood: { tag, songs },
   weight,
+  hue,
   isSelected,
   onPress
 }: MoodBubbleProps): ReactElement {
   const { t } = useTranslation()
-  const hue = pickHue(tag.name)
   const color = isSelected ? colors.onAccent : hue
-  const fontSize = Math.round(MIN_FONT_SIZE + weight * (MAX_FONT_SIZE - MIN_FONT_SIZE))
+  const weightedSize = MIN_FONT_SIZE + weight * (MAX_FONT_SIZE - MIN_FONT_SIZE)
+  const singleLineSize = Math.max(MIN_FONT_SIZE, MAX_NAME_WIDTH / tag.name.length)
+  const fontSize = Math.round(Math.min(weightedSize, singleLineSize))
   return (
     <Touchable
       role="radio"

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '../ui/Button'
-import { spacing } from '../ui/tokens'
+import { getHue, spacing } from '../ui/tokens'
 import { MoodBubble } from './MoodBubble'
 
 interface MoodCloudProps {
@@ -27,11 +27,12 @@ export function MoodCloud({ moods, selectedMood, onSelectTag }: MoodCloudProps):
   return (
     <>
       <View role="radiogroup" aria-label={t('log.form.mood')} style={styles.cloud}>
-        {shownMoods.map((mood) => (
+        {shownMoods.map((mood, index) => (
           <MoodBubble
             key={mood.tag.id}
             mood={mood}
             weight={mood.songs.length / maxSongCount}
+            hue={getHue(index)}
             isSelected={mood === selectedMood}
             onPress={() => {
               setIsExpanded(false)

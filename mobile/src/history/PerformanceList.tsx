@@ -42,7 +42,7 @@ export function PerformanceList({
               today={today}
             />
           )}
-          <PerformanceRow performance={item} />
+          <PerformanceRow performance={item} hasDayHeading={order === 'date'} />
         </>
       )}
       ListEmptyComponent={noMatchesState}

@@ -15,9 +15,11 @@ import { SongRow } from '../ui/SongRow'
 import { SwipeRow } from '../ui/SwipeRow'
 
 export const PerformanceRow = memo(function PerformanceRow({
-  performance
+  performance,
+  hasDayHeading
 }: {
   performance: Performance
+  hasDayHeading: boolean
 }): ReactElement {
   const { id, songRef } = performance
   const { t } = useTranslation()
@@ -56,7 +58,7 @@ export const PerformanceRow = memo(function PerformanceRow({
       <SongRow
         title={title}
         subtitle={artist}
-        details={<PerformanceSummary performance={performance} />}
+        details={<PerformanceSummary performance={performance} isDateHidden={hasDayHeading} />}
         onPress={editPerformance}
         trailing={
           <KeyButton

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { useShallow } from 'zustand/react/shallow'
 import { useSessionDate } from '../common/use-session-date'
 import { useLibrary } from '../data/hooks'
+import { Button } from '../ui/Button'
 import { Screen } from '../ui/Screen'
 import { Segments } from '../ui/Segments'
 import { TabHeader } from '../ui/TabHeader'
 import { AutoPickButton } from './auto-pick/AutoPickButton'
-import { EntryHeaderActions } from './entries/EntryHeaderActions'
+import { EntryFooter } from './entries/EntryFooter'
 import { EntryList } from './entries/EntryList'
 import { SelectionFooter } from './entries/SelectionFooter'
 import { useEntrySelection } from './entries/use-entry-selection'
@@ -61,14 +62,20 @@ export function MyListScreen(): ReactElement {
   }
   return (
     <Screen
-      header={renderHeader(entries.length > 0 && <EntryHeaderActions selection={selection} />)}
+      header={renderHeader(
+        selection.selectedIds !== null && (
+          <Button variant="link" label={t('common.cancel')} onPress={selection.endSelection} />
+        )
+      )}
       footer={
-        selection.selectedIds && (
+        selection.selectedIds ? (
           <SelectionFooter
             entries={entries}
             selection={selection}
             onAdded={() => openSegment('setlist')}
           />
+        ) : (
+          entries.length > 0 && <EntryFooter onStartSelection={startChoosingSongs} />
         )
       }
     >

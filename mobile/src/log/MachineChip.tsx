@@ -45,5 +45,5 @@ export function MachineChip({ machine, onChange }: MachineChipProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '50%' }
+  container: { maxWidth: '45%' }
 })

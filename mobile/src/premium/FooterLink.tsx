@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { Text } from '../ui/Text'
-import { MIN_TOUCH_SIZE, colors, spacing } from '../ui/tokens'
+import { CONFINED_TEXT_MAX_SCALE, MIN_TOUCH_SIZE, colors, spacing } from '../ui/tokens'
 import { Touchable } from '../ui/Touchable'
 import { useExclusiveAction } from '../ui/use-exclusive-action'
 
@@ -17,7 +17,12 @@ export function FooterLink({ role, label, onPress }: FooterLinkProps): ReactElem
   return (
     <Touchable role={role} aria-busy={isRunning} onPress={runAction} style={styles.link}>
       {isRunning && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
-      <Text variant="caption" color="textSecondary" style={styles.label}>
+      <Text
+        maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
+        variant="caption"
+        color="textSecondary"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { RowGroup, groupedRowStyles } from '../ui/RowGroup'
 import { Text } from '../ui/Text'
-import { spacing } from '../ui/tokens'
+import { CONFINED_TEXT_MAX_SCALE, spacing } from '../ui/tokens'
 
 const LIMIT_NAMES = ['aiRefreshesPerDay', 'autoPicksPerSession', 'moodTags'] as const
 
@@ -18,10 +18,20 @@ export function LimitTable(): ReactElement {
     <RowGroup>
       <View aria-hidden style={[styles.row, styles.headerRow]}>
         <View style={styles.nameColumn} />
-        <Text variant="caption" color="textSecondary" style={styles.freeColumn}>
+        <Text
+          maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
+          variant="caption"
+          color="textSecondary"
+          style={styles.freeColumn}
+        >
           {t('premium.limits.free')}
         </Text>
-        <Text variant="label" color="accent" style={styles.premiumColumn}>
+        <Text
+          maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
+          variant="label"
+          color="accent"
+          style={styles.premiumColumn}
+        >
           {t('premium.limits.premium')}
         </Text>
       </View>
@@ -37,11 +47,22 @@ export function LimitTable(): ReactElement {
             aria-label={t('premium.limits.rowLabel', { name, free, premium })}
             style={styles.row}
           >
-            <Text style={styles.nameColumn}>{name}</Text>
-            <Text color="textSecondary" style={styles.freeColumn}>
+            <Text maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE} style={styles.nameColumn}>
+              {name}
+            </Text>
+            <Text
+              maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
+              color="textSecondary"
+              style={styles.freeColumn}
+            >
               {free}
             </Text>
-            <Text variant="strong" color="accent" style={styles.premiumColumn}>
+            <Text
+              maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
+              variant="strong"
+              color="accent"
+              style={styles.premiumColumn}
+            >
               {premium}
             </Text>
           </View>

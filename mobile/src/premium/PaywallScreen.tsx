@@ -2,7 +2,7 @@ import { FREE_LIMITS } from '@keyhako/core'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import type { ScreenProps } from '../app/routes'
 import { useAppData } from '../data/hooks'
@@ -13,6 +13,7 @@ import { Screen } from '../ui/Screen'
 import { ScrollContent } from '../ui/ScrollContent'
 import { Text } from '../ui/Text'
 import { spacing } from '../ui/tokens'
+import { useFitsHeight } from '../ui/use-window-fit'
 import { LimitTable } from './LimitTable'
 import { PlanPicker } from './PlanPicker'
 import { PurchaseFooter } from './PurchaseFooter'
@@ -28,14 +29,13 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const isPremium = useStore(useAppData().premium.state, (state) => state.isPremium)
   const planSelection = usePlanSelection()
   const reachedLimit = route.params?.reachedLimit
-  const { height, fontScale } = useWindowDimensions()
-  const isCompact = height < FULL_LAYOUT_HEIGHT * fontScale
+  const isCompact = !useFitsHeight(FULL_LAYOUT_HEIGHT)
 
   return (
     <Screen
       header={
         <View style={styles.header}>
-          <Logo size={56} />
+          <Logo size={isCompact ? 44 : 56} />
           <IconButton icon={X} label={t('common.close')} onPress={navigation.goBack} />
         </View>
       }

@@ -7,7 +7,7 @@ import { useAppData } from '../data/hooks'
 import { Button } from '../ui/Button'
 import { Text } from '../ui/Text'
 import { showToast } from '../ui/toast/toast'
-import { spacing } from '../ui/tokens'
+import { CONFINED_TEXT_MAX_SCALE, spacing } from '../ui/tokens'
 import { FooterLink } from './FooterLink'
 import { describePlanTerms } from './plan-text'
 
@@ -43,7 +43,12 @@ export function PurchaseFooter({ plan }: { plan: BillingPlan | undefined }): Rea
             label={t(plan.trial ? 'premium.startTrial' : 'premium.subscribe')}
             onPress={() => purchasePlan(plan.id)}
           />
-          <Text variant="caption" color="textSecondary" style={styles.terms}>
+          <Text
+            maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
+            variant="caption"
+            color="textSecondary"
+            style={styles.terms}
+          >
             {describePlanTerms(t, plan)}
           </Text>
         </>

@@ -11,6 +11,7 @@ import { Chip } from '../ui/Chip'
 import { Text } from '../ui/Text'
 import { spacing } from '../ui/tokens'
 import { useSheet } from '../ui/use-sheet'
+import { useIsNarrow, useIsStacked } from '../ui/use-window-fit'
 
 export function RangeSummary(): ReactElement {
   const { t } = useTranslation()
@@ -18,6 +19,8 @@ export function RangeSummary(): ReactElement {
   const source = useLibrary((library) => library.getRow('profile', PROFILE_ROW_ID)?.rangeSource)
   const formatNote = useNoteFormatter()
   const setupSheet = useSheet()
+  const isStacked = useIsStacked()
+  const rangeVariant = useIsNarrow() ? 'mono' : 'monoTitle'
   const details = [
     source && t(`profile.source.${source}`),
     range?.falsettoHigh && t('profile.falsettoTo', { note: formatNote(range.falsettoHigh) })
@@ -25,9 +28,9 @@ export function RangeSummary(): ReactElement {
 
   return (
     <Card>
-      <View style={styles.header}>
-        <View style={styles.text}>
-          <Text variant={range ? 'monoTitle' : 'heading'}>
+      <View style={[styles.header, !isStacked && styles.sideBySide]}>
+        <View style={!isStacked && styles.text}>
+          <Text variant={range ? rangeVariant : 'heading'}>
             {range ? `${formatNote(range.low)} – ${formatNote(range.high)}` : t('profile.noRange')}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -50,6 +53,7 @@ export function RangeSummary(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { gap: spacing.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 }
 })

@@ -14,7 +14,9 @@ import { Screen } from '../ui/Screen'
 import { ScrollContent } from '../ui/ScrollContent'
 import { Text } from '../ui/Text'
 import { spacing } from '../ui/tokens'
+import { useFitsHeight } from '../ui/use-window-fit'
 
+const FULL_LAYOUT_HEIGHT = 780
 const EXAMPLE_VOICE = { low: 48, high: 67 }
 const EXAMPLE_SONG = { low: 57, high: 74 }
 const EXAMPLE_KEY_SHIFT = suggestKey(EXAMPLE_VOICE, EXAMPLE_SONG).keyShift
@@ -23,9 +25,30 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const { t } = useTranslation()
   const { preferences } = useAppData()
   const { runWrite } = useSave()
+  const headlineVariant = useFitsHeight(FULL_LAYOUT_HEIGHT) ? 'display' : 'title'
 
   return (
-    <Screen>
+    <Screen
+      footer={
+        <>
+          <RangeSetupButtons />
+          <View style={styles.links}>
+            <Button
+              variant="quiet"
+              label={t('range.onboarding.haveAccount')}
+              onPress={() => navigation.navigate('SignIn')}
+            />
+            <Button
+              variant="quiet"
+              label={t('range.onboarding.skip')}
+              onPress={() =>
+                runWrite(() => preferences.updateValue({ hasCompletedOnboarding: true }))
+              }
+            />
+          </View>
+        </>
+      }
+    >
       <ScrollContent>
         <View style={styles.brand}>
           <Logo size={38} />
@@ -34,7 +57,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
           </Text>
         </View>
         <View style={styles.explanation}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={headlineVariant}>
             {t('range.onboarding.headline')}
           </Text>
           <Text color="textSecondary">{t('range.onboarding.introduction')}</Text>
@@ -53,21 +76,6 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
             />
           </Card>
         </View>
-        <RangeSetupButtons />
-        <View style={styles.links}>
-          <Button
-            variant="quiet"
-            label={t('range.onboarding.haveAccount')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-          <Button
-            variant="quiet"
-            label={t('range.onboarding.skip')}
-            onPress={() =>
-              runWrite(() => preferences.updateValue({ hasCompletedOnboarding: true }))
-            }
-          />
-        </View>
       </ScrollContent>
     </Screen>
   )
@@ -82,5 +90,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md
   },
   example: { marginTop: spacing.md },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' }
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginVertical: -spacing.xs
+  }
 })

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { RangeCard } from '../common/RangeCard'
 import { Banner } from '../ui/Banner'
 import { Button } from '../ui/Button'
+import { Columns } from '../ui/Columns'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 
@@ -25,7 +26,16 @@ export function QuickSetupResultSheet({
 }: QuickSetupResultSheetProps): ReactElement {
   const { t } = useTranslation()
   return (
-    <Sheet title={t('range.setup.quick')} onClose={onClose}>
+    <Sheet
+      title={t('range.setup.quick')}
+      onClose={onClose}
+      footer={
+        <Columns>
+          <Button variant="secondary" label={t('range.quick.goBack')} onPress={onClose} />
+          <Button label={t('range.saveRange')} onPress={onSave} />
+        </Columns>
+      }
+    >
       <RangeCard title={t('range.yourRange')} range={range} />
       <Text color="textSecondary">{t('range.quick.basedOn', { ticked: tickedCount })}</Text>
       {OUTLIER_ENDS.filter((end) => range[end].length > 0).map((end) => (
@@ -37,8 +47,6 @@ export function QuickSetupResultSheet({
           })}
         />
       ))}
-      <Button label={t('range.saveRange')} onPress={onSave} />
-      <Button variant="quiet" label={t('range.quick.goBack')} onPress={onClose} />
     </Sheet>
   )
 }

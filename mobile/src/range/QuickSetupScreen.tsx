@@ -1,7 +1,6 @@
 import { MIN_QUICK_SETUP_SONGS, listProbeSongs, rangeFromSongs } from '@keyhako/core'
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 import type { ScreenProps } from '../app/routes'
 import { RangeCard } from '../common/RangeCard'
 import { useCatalogSongs } from '../common/use-catalog-songs'
@@ -15,6 +14,7 @@ import { StackHeader } from '../ui/StackHeader'
 import { Text } from '../ui/Text'
 import { useIsKeyboardVisible } from '../ui/use-is-keyboard-visible'
 import { useSheet } from '../ui/use-sheet'
+import { useFitsHeight } from '../ui/use-window-fit'
 import { ProbeSongList } from './ProbeSongList'
 import { ProbeSongsUnavailable } from './ProbeSongsUnavailable'
 import { QuickSetupResultSheet } from './QuickSetupResultSheet'
@@ -32,8 +32,8 @@ export function QuickSetupScreen({ navigation }: ScreenProps<'QuickSetup'>): Rea
   const resultSheet = useSheet()
   const { discardSheet, allowLeaving } = useDiscardGuard(tickedIds.length >= MIN_QUICK_SETUP_SONGS)
   const saveRange = useSaveRange(allowLeaving)
-  const { height, fontScale } = useWindowDimensions()
-  const hasRoomForPreview = !useIsKeyboardVisible() && height / fontScale >= MIN_HEIGHT_FOR_PREVIEW
+  const isKeyboardVisible = useIsKeyboardVisible()
+  const hasRoomForPreview = useFitsHeight(MIN_HEIGHT_FOR_PREVIEW) && !isKeyboardVisible
 
   const toggleSong = useCallback((songId: string) => {
     setTickedIds((ids) =>
@@ -58,7 +58,7 @@ export function QuickSetupScreen({ navigation }: ScreenProps<'QuickSetup'>): Rea
       header={
         <>
           {title}
-          <Text color="textSecondary">{t('range.quick.instruction')}</Text>
+          {!isKeyboardVisible && <Text color="textSecondary">{t('range.quick.instruction')}</Text>}
           <SearchField
             placeholder={t('range.quick.search', { count: probeSongs.length })}
             onChangeQuery={setQuery}

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import type { ScreenProps } from '../app/routes'
 import { Button } from '../ui/Button'
 import { Screen } from '../ui/Screen'
 import { StackHeader } from '../ui/StackHeader'
 import { Text } from '../ui/Text'
+import { CONFINED_TEXT_MAX_SCALE } from '../ui/tokens'
 import { ListeningView } from './ListeningView'
 import { MicrophoneProblemView } from './MicrophoneProblemView'
 import { NO_RECORDED_NOTES, findNextStep, type RecordStep } from './record-steps'
@@ -41,7 +43,12 @@ export function RecordRangeScreen({ navigation }: ScreenProps<'RecordRange'>): R
       header={
         <StackHeader title={t('record.title')}>
           {microphone.problem === null && (
-            <Text variant="caption" color="textSecondary">
+            <Text
+              maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
+              variant="caption"
+              color="textSecondary"
+              style={styles.position}
+            >
               {t(`record.steps.${step}.position`)}
             </Text>
           )}
@@ -77,3 +84,7 @@ export function RecordRangeScreen({ navigation }: ScreenProps<'RecordRange'>): R
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  position: { paddingHorizontal: 10 }
+})

@@ -2,6 +2,7 @@ import {
   countSemitones,
   explainKey,
   getSongRange,
+  isSameKey,
   listKeyChoices,
   transposeRange,
   type KnownKeys,
@@ -74,7 +75,7 @@ export function KeyCard({ song, knownKeys, songKey, onChooseKey }: KeyCardProps)
           onPress={() => playNotes(shiftedRange.low, shiftedRange.high)}
         />
       </Card>
-      {choices.length > 1 && (
+      {choices.some((choice) => !isSameKey(choice.key, songKey)) && (
         <ChipGroup>
           <KeyChoices choices={choices} selectedKey={songKey} onSelect={onChooseKey} />
         </ChipGroup>

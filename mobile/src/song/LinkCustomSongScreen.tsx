@@ -38,8 +38,11 @@ export function LinkCustomSongScreen({
       header={
         <>
           <StackHeader title={t('song.link.title')} />
-          <Text color="textSecondary" numberOfLines={4}>
-            {t('song.link.instruction', { title })}
+          <Text variant="strong" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('song.link.instruction')}
           </Text>
           <SearchField placeholder={t('common.search.placeholder')} onChangeQuery={setQuery} />
           <CatalogBanner />

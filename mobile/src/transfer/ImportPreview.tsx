@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { useAppData } from '../data/hooks'
 import type { ImportRequest } from '../data/transfer/plan-import'
 import { Button } from '../ui/Button'
-import { Chip } from '../ui/Chip'
 import { EmptyState } from '../ui/EmptyState'
 import { Screen } from '../ui/Screen'
 import { ScrollContent } from '../ui/ScrollContent'
@@ -55,7 +54,7 @@ export function ImportPreview({
 
   const titleBar = (
     <StackHeader title={name}>
-      <Chip label={t('transfer.preview.startOver')} onPress={onStartOver} />
+      <Button variant="link" label={t('transfer.preview.startOver')} onPress={onStartOver} />
     </StackHeader>
   )
   if (hasFailed) {

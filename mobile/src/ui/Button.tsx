@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import { useContext, type ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import { IsNarrowColumnContext } from './Columns'
 import { Text } from './Text'
 import { colors, radii, spacing, type ColorName } from './tokens'
 import { Touchable } from './Touchable'
@@ -37,6 +38,7 @@ export function Button({
   style
 }: ButtonProps): ReactElement {
   const { runAction, isRunning } = useExclusiveAction(onPress)
+  const isInNarrowColumn = useContext(IsNarrowColumnContext)
   const labelColor = LABEL_COLORS[variant]
   return (
     <Touchable
@@ -47,7 +49,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isRunning && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!isRunning && Icon && <Icon size={19} color={colors[labelColor]} />}
+      {!isRunning && !isInNarrowColumn && Icon && <Icon size={19} color={colors[labelColor]} />}
       <Text variant="strong" color={labelColor} style={styles.label}>
         {label}
       </Text>
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radii.card
   },

@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
-    justifyContent: 'center'
+    justifyContent: 'center',
+    paddingVertical: spacing.xs
   },
   chip: {
     minHeight: 35,

@@ -1,17 +1,27 @@
-import { Children, type ReactElement, type ReactNode } from 'react'
+import { Children, createContext, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from './tokens'
+import { useIsNarrow, useIsStacked } from './use-window-fit'
 
-/** Lays controls side by side at equal widths. */
+/** True in a column that is too narrow for a button's icon beside its label. */
+export const IsNarrowColumnContext = createContext(false)
+
+/** Lays controls side by side at equal widths. With large text it stacks them. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {
+  const isNarrow = useIsNarrow()
+  const isStacked = useIsStacked()
+  if (isStacked) return <View style={styles.stack}>{children}</View>
   return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
-    </View>
+    <IsNarrowColumnContext value={isNarrow}>
+      <View style={styles.row}>
+        {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      </View>
+    </IsNarrowColumnContext>
   )
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md },
   cell: { flex: 1 }
 })

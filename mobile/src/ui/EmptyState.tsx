@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingVertical: 40
+    paddingVertical: spacing.gutter
   },
   iconTile: { padding: 18, borderRadius: radii.sheet, backgroundColor: colors.accentSoft },
   text: { maxWidth: '100%', textAlign: 'center' },

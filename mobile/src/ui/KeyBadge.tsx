@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { describeOctaveBriefly } from '../i18n/key-text'
 import { Text } from './Text'
-import { colors, radii, spacing } from './tokens'
-
-export const MAX_BADGE_TEXT_SCALE = 1.4
+import { CONFINED_TEXT_MAX_SCALE, colors, radii, spacing } from './tokens'
 
 /** A key in amber, with its octave under it. An unknown key is a question mark. */
 export function KeyBadge({ songKey }: { songKey: SongKey | null }): ReactElement {
@@ -16,12 +14,12 @@ export function KeyBadge({ songKey }: { songKey: SongKey | null }): ReactElement
       <Text
         variant="mono"
         color={songKey ? 'accent' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_BADGE_TEXT_SCALE}
+        maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
       >
         {songKey ? formatKeyShift(songKey.keyShift) : '?'}
       </Text>
       {songKey && songKey.octaveShift !== 0 && (
-        <Text variant="micro" color="accent" maxFontSizeMultiplier={MAX_BADGE_TEXT_SCALE}>
+        <Text variant="micro" color="accent" maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}>
           {describeOctaveBriefly(t, songKey.octaveShift)}
         </Text>
       )}

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { describeKey } from '../i18n/key-text'
-import { KeyBadge, MAX_BADGE_TEXT_SCALE } from './KeyBadge'
+import { KeyBadge } from './KeyBadge'
 import { Text } from './Text'
-import { MIN_TOUCH_SIZE, spacing } from './tokens'
+import { CONFINED_TEXT_MAX_SCALE, MIN_TOUCH_SIZE, spacing } from './tokens'
 import { Touchable } from './Touchable'
 
 interface KeyButtonProps {
@@ -31,7 +31,7 @@ export function KeyButton({ songKey, songTitle, onPress }: KeyButtonProps): Reac
         <Text
           variant="micro"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_BADGE_TEXT_SCALE}
+          maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
           style={styles.source}
         >
           {source}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { describeOctaveBriefly } from '../i18n/key-text'
 import { Text } from './Text'
+import { CONFINED_TEXT_MAX_SCALE } from './tokens'
 
 /** A key in display type, with its octave and an optional caption under it. */
 export function LargeKey({
@@ -16,16 +17,16 @@ export function LargeKey({
   const { t } = useTranslation()
   return (
     <View style={styles.key}>
-      <Text variant="monoDisplay" color="accent">
+      <Text maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE} variant="monoDisplay" color="accent">
         {formatKeyShift(songKey.keyShift)}
       </Text>
       {songKey.octaveShift !== 0 && (
-        <Text variant="label" color="accent">
+        <Text maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE} variant="label" color="accent">
           {describeOctaveBriefly(t, songKey.octaveShift)}
         </Text>
       )}
       {caption !== undefined && (
-        <Text variant="micro" color="textSecondary">
+        <Text maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE} variant="micro" color="textSecondary">
           {caption}
         </Text>
       )}

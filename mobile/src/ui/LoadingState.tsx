@@ -7,7 +7,9 @@ export function LoadingState({ message }: { message: string }): ReactElement {
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-label={message} size="large" color={colors.accent} />
-      <Text color="textSecondary">{message}</Text>
+      <Text color="textSecondary" style={styles.message}>
+        {message}
+      </Text>
     </View>
   )
 }
@@ -19,5 +21,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
     paddingVertical: 56
-  }
+  },
+  message: { textAlign: 'center' }
 })

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Option } from './option'
 import { Text } from './Text'
-import { MIN_TOUCH_SIZE, colors, radii, spacing } from './tokens'
+import { CONFINED_TEXT_MAX_SCALE, MIN_TOUCH_SIZE, colors, radii, spacing } from './tokens'
 import { Touchable } from './Touchable'
 
 interface SegmentsProps<Value> {
@@ -29,6 +29,7 @@ export function Segments<Value extends string>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             <Text
+              maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
               variant="label"
               color={isSelected ? 'onAccent' : 'textSecondary'}
               style={styles.label}

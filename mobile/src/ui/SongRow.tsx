@@ -1,15 +1,17 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type TextStyle } from 'react-native'
 import { Card } from './Card'
 import { SongTile } from './SongTile'
 import { Text } from './Text'
 import { spacing } from './tokens'
 import { Touchable } from './Touchable'
+import { useIsNarrow } from './use-window-fit'
 
 export interface SongRowProps {
   title: string
-  /** Text, which may hold nested Text. */
-  subtitle?: ReactNode
+  subtitle: string
+  /** Short text after the subtitle, which is cut to make room for it. */
+  annotation?: string | false
   onPress(): void
   /** Replaces the tile. Not interactive. */
   artwork?: ReactNode
@@ -29,8 +31,9 @@ export interface SongRowProps {
 export function SongRow({
   title,
   subtitle,
+  annotation,
   onPress,
-  artwork = <SongTile title={title} />,
+  artwork,
   details,
   leading,
   trailing,
@@ -38,6 +41,7 @@ export function SongRow({
   isChecked,
   isStruckThrough
 }: SongRowProps): ReactElement {
+  const isNarrow = useIsNarrow()
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -48,7 +52,7 @@ export function SongRow({
           onPress={onPress}
           style={styles.pressableArea}
         >
-          {artwork}
+          {artwork === undefined && !isNarrow ? <SongTile title={title} /> : artwork}
           <View style={styles.text}>
             <Text
               variant="strong"
@@ -58,10 +62,13 @@ export function SongRow({
             >
               {title}
             </Text>
-            {Boolean(subtitle) && (
-              <Text variant="caption" color="textSecondary" numberOfLines={2}>
-                {subtitle}
-              </Text>
+            {annotation && subtitle ? (
+              <View style={styles.annotatedLine}>
+                {renderCaption(subtitle, styles.subtitle)}
+                {renderCaption(`· ${annotation}`, styles.annotation)}
+              </View>
+            ) : (
+              renderCaption(annotation || subtitle)
             )}
             {details}
           </View>
@@ -70,6 +77,15 @@ export function SongRow({
       </View>
       {footer}
     </Card>
+  )
+}
+
+function renderCaption(text: string, style?: TextStyle): ReactElement | null {
+  if (text === '') return null
+  return (
+    <Text variant="caption" color="textSecondary" numberOfLines={1} style={style}>
+      {text}
+    </Text>
   )
 }
 
@@ -85,5 +101,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md
   },
   text: { flex: 1, gap: 1 },
+  annotatedLine: { flexDirection: 'row', gap: spacing.xs },
+  subtitle: { flexShrink: 1 },
+  annotation: { flexShrink: 0, maxWidth: '70%' },
   struckThrough: { textDecorationLine: 'line-through' }
 })

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
+import { CONFINED_TEXT_MAX_SCALE } from './tokens'
 
 /** The back button and title of a pushed screen. `children` are its actions. */
 export function StackHeader({
@@ -21,7 +22,12 @@ export function StackHeader({
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text
+            maxFontSizeMultiplier={CONFINED_TEXT_MAX_SCALE}
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+          >
             {title}
           </Text>
         )}
@@ -32,6 +38,6 @@ export function StackHeader({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginLeft: -14 },
+  row: { flexDirection: 'row', alignItems: 'center', marginLeft: -14, marginRight: -10 },
   title: { flex: 1 }
 })

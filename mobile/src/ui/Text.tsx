@@ -8,9 +8,14 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Type that is already large grows less with the system's text size, so that it still fits. */
-const LARGE_FONT_SIZE = 20
-const LARGE_TEXT_MAX_SCALE = 1.4
-const SMALL_TEXT_MAX_SCALE = 2
+const LARGE_TEXT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  monoDisplay: 1.4,
+  title: 1.4,
+  heading: 1.7,
+  monoTitle: 1.7
+}
+const DEFAULT_MAX_SCALE = 2
 
 export function Text({
   variant = 'body',
@@ -18,10 +23,9 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? LARGE_TEXT_MAX_SCALE : SMALL_TEXT_MAX_SCALE}
+      maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALES[variant] ?? DEFAULT_MAX_SCALE}
       style={[styles[variant], { color: colors[color] }, style]}
       {...props}
     />

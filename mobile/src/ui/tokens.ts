@@ -33,6 +33,9 @@ export const radii = { segment: 11, control: 14, card: 17, sheet: 22, pill: 999 
 
 export const MIN_TOUCH_SIZE = 44
 
+/** How far the system's text size enlarges text that has no room to wrap. */
+export const CONFINED_TEXT_MAX_SCALE = 1.4
+
 export const fontFamilies = { sans: 'Bricolage Grotesque', mono: 'Martian Mono' } as const
 
 const { sans, mono } = fontFamilies
@@ -56,10 +59,15 @@ export type TextVariant = keyof typeof typography
 
 const HUES = ['#ff5c65', '#ffc53d', '#7c9cff', '#f98424', '#da81da', '#27e7bb'] as const
 
-/** The hue of a song's tile or a tag. The same text always gets the same hue. */
+/** Consecutive indexes get different hues. */
+export function getHue(index: number): string {
+  return HUES[index % HUES.length]!
+}
+
+/** The hue of a song's tile. The same text always gets the same hue. */
 export function pickHue(text: string): string {
   const codeSum = Array.from(text).reduce((sum, character) => sum + character.charCodeAt(0), 0)
-  return HUES[codeSum % HUES.length]!
+  return getHue(codeSum)
 }
 
 /** `hexColor` has six digits, and `opacity` runs from 0 to 1. */

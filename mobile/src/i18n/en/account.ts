@@ -146,7 +146,7 @@ export const account = {
       done: 'Data erased'
     },
     subscriptionNotice:
-      'A Premium subscription goes on until you cancel it in the App Store or Google Play.',
+      'A Premium subscription continues until you cancel it in the App Store or Google Play.',
     errors: {
       failed: "Couldn't reach the server, so nothing was deleted. Try again when you're online.",
       unconfirmed:

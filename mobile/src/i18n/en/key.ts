@@ -12,7 +12,7 @@ export const key = {
   },
   withOctave: '{{key}}, {{octave}}',
   octave: 'Octave',
-  sameOctave: 'as recorded',
+  sameOctave: 'same octave',
   octaveLower: 'an octave lower',
   octavesLower: '{{octaves}} octaves lower',
   octaveHigher: 'an octave higher',

@@ -48,7 +48,7 @@ export const lists = {
     remove: 'Remove',
     removed: "Removed from today's setlist",
     clear: 'Clear',
-    cleared: 'Session cleared'
+    cleared: "Today's setlist cleared"
   },
   carryOver: {
     title_one: '{{count}} song left unsung on {{date}}',

@@ -7,7 +7,7 @@ export const log = {
   sungTimes: 'sung {{times}} times',
   emptyTitle: 'What did you sing?',
   emptyMessage:
-    'Search by title or artist to see your key and log it. Songs you have sung will wait here for next time.',
+    'Search by title or artist to see your key and log it. Songs you have sung appear here for next time.',
   rangeMissing: 'Set your range to get a key for every song.',
   setRange: 'Set range',
   form: {

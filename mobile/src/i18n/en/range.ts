@@ -35,12 +35,13 @@ export const range = {
     soFar: 'Your range so far',
     done: 'Done · {{ticked}} ticked',
     tooFew: 'To work out your range, tick at least {{minimum}} songs.',
-    noResultsHint: 'Quick setup uses well-measured songs only. Try an artist you like.',
+    noResultsHint:
+      'Quick setup lists only songs whose range is well known. Try an artist you like.',
     offlineTitle: 'Quick setup needs the song list',
     basedOn:
       'Worked out from the {{ticked}} songs you ticked. You can change it any time in Profile.',
     lowOutliers: 'Left out, because the low note is far below your other songs: {{titles}}',
     highOutliers: 'Left out, because the top note is far above your other songs: {{titles}}',
-    goBack: 'Back to the songs'
+    goBack: 'Go back'
   }
 } as const

@@ -32,7 +32,7 @@ export const song = {
   noPerformances: "You haven't logged this song yet.",
   addToMyList: 'My List',
   addToMyListLabel: 'Add to My List',
-  addToSetlist: "Today's setlist",
+  addToSetlist: 'Setlist',
   addToSetlistLabel: "Add to today's setlist",
   useKey: 'Use key {{key}}',
   logSong: 'Log this song',
@@ -55,7 +55,7 @@ export const song = {
   link: {
     title: 'Link to a catalogue song',
     instruction:
-      'Choose the catalogue song that “{{title}}” is. Its history and list entries move with it.',
+      'Choose the same song in the catalogue. Its history and list entries move with it.',
     noResultsHint: 'Try another spelling, or search by artist.',
     action: 'Link',
     noRange: 'range unknown',

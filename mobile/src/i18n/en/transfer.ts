@@ -29,7 +29,7 @@ export const transfer = {
     segments: { file: 'From a file', paste: 'Paste rows' },
     heading: 'Bring your history',
     explanation:
-      'A spreadsheet saved as CSV or TSV, or a Keyhako export, up to {{megabytes}} MB. You check a preview before anything is saved.',
+      "A spreadsheet saved as CSV or TSV, or a Keyhako export, up to {{megabytes}} MB. You'll see a preview before anything is saved.",
     chooseFile: 'Choose a file',
     pasteLabel: 'Rows to import',
     pastePlaceholder: 'Title, Artist, Key, Score, Date',
@@ -50,7 +50,7 @@ export const transfer = {
     image: 'This is a picture. Copy the text from it and paste that instead.',
     html: 'This is a web page or XML. Copy its rows and paste them instead.',
     foreignJson: "This JSON isn't a Keyhako export. From another app, export as CSV.",
-    damagedJson: 'This JSON is damaged or cut short. Export it again.',
+    damagedJson: 'This JSON is damaged or incomplete. Export it again.',
     newerVersion: 'This file is from a newer version of Keyhako. Update the app to import it.',
     unreadableFile: "Couldn't open the file. If it's in cloud storage, download it first."
   },
@@ -134,7 +134,7 @@ export const transfer = {
     empty: 'No problems found',
     line: 'Line {{line}}',
     item: '{{section}}, item {{number}}',
-    invalidField: '“{{field}}” is missing or has a value that Keyhako never writes.',
+    invalidField: '“{{field}}” is missing or has an invalid value.',
     invalidItem: "This item is damaged, and can't be read.",
     codes: {
       unreadable: "This can't be read.",
@@ -149,6 +149,8 @@ export const transfer = {
       missingTitleColumn: 'No column of titles was found. Choose one under Columns in Overview.',
       noRows: 'There are no rows under the header.',
       extraCells: 'This row has more cells than the header. Put text with commas in quotes.',
+      spreadsheetError:
+        'The spreadsheet saved an error in place of this text. Type it again, with an apostrophe before any =.',
       malformedQuotes: 'A quotation mark is not closed.'
     },
     hints: {

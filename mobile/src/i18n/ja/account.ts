@@ -3,7 +3,7 @@ import type { JapaneseStrings } from '../translation'
 
 export const account: JapaneseStrings<typeof english> = {
   guestStatus: {
-    signedOut: 'バックアップ・同期',
+    signedOut: 'バックアップ',
     sessionLost: '再ログインが必要',
     accountDeleted: 'アカウント削除済み'
   },
@@ -128,21 +128,21 @@ export const account: JapaneseStrings<typeof english> = {
   deletion: {
     account: {
       label: 'アカウントを削除',
-      title: 'アカウントを削除しますか？',
+      title: 'アカウントの削除',
       message: '音域、履歴、リストをサーバーとこの端末から削除します。元には戻せません。',
       confirm: 'すべて削除',
       done: 'アカウントを削除しました'
     },
     phone: {
       label: 'この端末のデータを消去',
-      title: 'この端末のデータを消去しますか？',
+      title: 'この端末のデータの消去',
       message:
         '音域、履歴、リストをこの端末から消去します。同期もエクスポートもしていないデータは元に戻せません。',
       confirm: 'すべて消去',
       done: 'データを消去しました'
     },
     subscriptionNotice:
-      'プレミアムの定期購入は、App StoreまたはGoogle Playで解約するまで続きます。',
+      'プレミアムのサブスクリプションは、App StoreまたはGoogle Playで解約するまで続きます。',
     errors: {
       failed: 'サーバーに接続できなかったため、何も削除していません。オンラインでお試しください。',
       unconfirmed:

@@ -65,7 +65,7 @@ export const discover: JapaneseStrings<typeof english> = {
       purchaseUnconfirmed: 'プレミアムの購入を確認しています。数分後にお試しください。'
     },
     consent: {
-      title: '曲の記録をAIに送りますか？',
+      title: '記録をAIに送りますか？',
       sent: '更新のたびに、音域、言語、記録した最大{{limit}}曲の曲名・歌手名・評価・気分タグを、AIの提供事業者に送信します。',
       notSent: 'メモ、点数、ログイン情報は送信しません。',
       withdrawal: '同意は「AIおすすめ」の一番下からいつでも取り消せます。',

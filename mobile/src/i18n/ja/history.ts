@@ -13,7 +13,7 @@ export const history: JapaneseStrings<typeof english> = {
   addToMyList: 'マイリスト',
   addToMyListLabel: '{{title}}をマイリストに追加',
   empty: {
-    title: 'まだ記録がありません。最初の1曲を記録しましょう',
+    title: 'まだ記録がありません。\n最初の1曲を記録しましょう',
     action: '曲を記録する'
   },
   noMatches: {

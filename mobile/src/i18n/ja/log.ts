@@ -16,12 +16,12 @@ export const log: JapaneseStrings<typeof english> = {
   form: {
     title: '曲を記録',
     editTitle: '記録を編集',
-    now: 'いま',
+    now: '今',
     dateLabel: '日時：{{date}}',
     dateTitle: 'いつ歌いましたか？',
     rating: '手ごたえは？',
     ratingRequired: '星をタップして評価してください。',
-    score: '採点',
+    score: '採点の点数',
     optional: '任意',
     scoreProblem: {
       notANumber: '88.5のように数字で入力してください。',
@@ -34,13 +34,13 @@ export const log: JapaneseStrings<typeof english> = {
     otherMachine: 'ほかの機種',
     mood: '気分タグ',
     newTag: '新規',
-    newTagLabel: '新しいタグ',
+    newTagLabel: '新しい気分タグ',
     newTagPlaceholder: '盛り上がる、しっとり…',
-    tooManyTags: 'タグは1曲につき{{limit}}個までです。',
+    tooManyTags: '気分タグは1曲につき{{limit}}個までです。',
     memo: 'メモ',
     memoPlaceholder: '次に歌うときのためのメモ',
     saved: '保存しました',
-    savedNewBest: '保存しました。「{{title}}」の自己ベストです',
+    savedNewBest: '「{{title}}」の自己ベストを保存しました',
     deleted: '記録を削除しました',
     delete: '記録を削除'
   }

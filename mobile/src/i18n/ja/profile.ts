@@ -5,7 +5,7 @@ export const profile: JapaneseStrings<typeof english> = {
   source: { quick: 'かんたん設定', recorded: '歌って測定', manual: '手動で入力' },
   falsettoTo: '裏声は{{note}}まで',
   setAgain: '再設定',
-  noRange: '音域は未設定です',
+  noRange: '音域は未設定',
   account: 'アカウント',
   display: '表示',
   yourData: 'データ',

@@ -26,11 +26,11 @@ export const range: JapaneseStrings<typeof english> = {
     falsetto: '裏声の最高音（任意）'
   },
   quick: {
-    instruction: '原曲キーで歌える曲を選んでください。',
+    instruction: '原曲キーで歌える曲を選びましょう。',
     search_other: '{{count}}曲から検索',
     soFar: 'ここまでの音域',
-    done: '完了・{{ticked}}曲選択中',
-    tooFew: '音域を計算するには、{{minimum}}曲以上選んでください。',
+    done: '完了 · {{ticked}}曲選択中',
+    tooFew: '{{minimum}}曲以上選んでください。',
     noResultsHint:
       'かんたん設定では、音域が確かな曲だけを使います。好きな歌手名で探してみてください。',
     offlineTitle: 'かんたん設定には楽曲データが必要です',

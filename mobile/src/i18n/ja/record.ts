@@ -47,8 +47,9 @@ export const record: JapaneseStrings<typeof english> = {
   privacy: '残るのは音の高さだけです。音声は保存も送信もされません。',
   problems: {
     denied: {
-      title: 'マイクがオフです。設定で許可するか、手動で入力してください',
-      message: 'マイクを使うのはこの画面だけです。音声は保存も送信もされません。'
+      title: 'マイクがオフです',
+      message:
+        '設定で許可するか、手動で入力してください。マイクを使うのはこの画面だけで、音声は保存も送信もされません。'
     },
     unavailable: {
       title: 'マイクが見つかりません',

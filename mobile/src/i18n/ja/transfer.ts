@@ -16,7 +16,7 @@ export const transfer: JapaneseStrings<typeof english> = {
     format: '形式',
     formats: { json: 'すべてのデータ（JSON）', csv: '表計算用の履歴（CSV）' },
     descriptions: {
-      json: 'バックアップ用です。別のスマホでも、取り込めばすべて元どおりになります。',
+      json: 'バックアップ用です。別の端末でも、取り込めばすべて元どおりになります。',
       csv: '1回の記録が1行になります。ExcelやGoogleスプレッドシートで開けます。'
     },
     contents: 'ファイルの内容',
@@ -149,6 +149,8 @@ export const transfer: JapaneseStrings<typeof english> = {
       missingTitleColumn: '曲名の列が見つかりません。「概要」の「列」で選んでください。',
       noRows: '見出しの下に行がありません。',
       extraCells: '見出しより列が多い行です。カンマを含む文字は「"」で囲んでください。',
+      spreadsheetError:
+        '文字の代わりに表計算ソフトのエラーが保存されています。「=」で始まる場合は、先頭にアポストロフィを付けて入力し直してください。',
       malformedQuotes: '「"」が閉じられていません。'
     },
     hints: {

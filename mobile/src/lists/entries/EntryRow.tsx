@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check'
 import Trash from 'lucide-react-native/icons/trash'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { KeyedSongRow } from '../../common/KeyedSongRow'
 import { useSave } from '../../common/use-save'
 import { useSongName } from '../../common/use-song-name'
@@ -11,6 +11,7 @@ import { Chip } from '../../ui/Chip'
 import { SwipeRow } from '../../ui/SwipeRow'
 import { Text } from '../../ui/Text'
 import { spacing } from '../../ui/tokens'
+import { useIsNarrow } from '../../ui/use-window-fit'
 import { DragHandle } from '../reorder/DragHandle'
 
 interface EntryRowProps {
@@ -18,9 +19,6 @@ interface EntryRowProps {
   onEdit(entry: ListEntry): void
   onDelete(entryId: string): void
 }
-
-/** On a narrower screen, or with larger text, the title needs the tile's width. */
-const MIN_WIDTH_WITH_TILE = 350
 
 export const EntryRow = memo(function EntryRow({
   entry,
@@ -30,8 +28,7 @@ export const EntryRow = memo(function EntryRow({
   const { t } = useTranslation()
   const { saveRows } = useSave()
   const { title } = useSongName(entry.songRef)
-  const { width, fontScale } = useWindowDimensions()
-  const hasTile = width / fontScale >= MIN_WIDTH_WITH_TILE
+  const hasTile = !useIsNarrow()
 
   function togglePractice(): void {
     void saveRows((context) => planEditListEntry(context, entry.id, { practice: !entry.practice }))
@@ -52,7 +49,7 @@ export const EntryRow = memo(function EntryRow({
       <KeyedSongRow
         songRef={entry.songRef}
         rowKind="own"
-        artwork={hasTile ? undefined : null}
+
         onPress={() => onEdit(entry)}
         trailing={<DragHandle itemId={entry.id} title={title} />}
         footer={

@@ -1,4 +1,5 @@
 import { MAX_LENGTH, chooseDisplayedKey, planSaveListEntry, type ListEntry } from '@keyhako/core'
+import { useNavigation } from '@react-navigation/native'
 import { useFormik } from 'formik'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -31,6 +32,7 @@ interface EntrySheetProps {
 export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): ReactElement {
   const { songRef } = entry
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const { title } = useSongName(songRef)
   const displayedKey = chooseDisplayedKey('own', useSongKeys(songRef))
   const { saveRows } = useSave()
@@ -41,6 +43,7 @@ export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): React
     validate: (values) => validateEntryForm(t, values),
     onSubmit: saveEntry
   })
+  const key = form.values.key ?? displayedKey
 
   async function saveEntry(values: EntryFormValues): Promise<boolean> {
     const changes = await saveRows(
@@ -73,12 +76,21 @@ export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): React
     <Sheet
       title={title}
       onClose={form.dirty ? () => setIsAskingToDiscard(true) : onClose}
-      footer={<Button label={t('common.save')} onPress={saveAndClose} />}
+      footer={
+        <Columns>
+          <Button
+            variant="danger"
+            label={t('common.delete')}
+            onPress={() => saveAndClose(() => onDelete(entry.id))}
+          />
+          <Button label={t('common.save')} onPress={saveAndClose} />
+        </Columns>
+      }
     >
       <KeyInput
         label={t('lists.entries.plannedKey')}
         songRef={songRef}
-        songKey={form.values.key ?? displayedKey}
+        songKey={key}
         onChange={(key) => form.setFieldValue('key', key)}
       />
       <TextField
@@ -99,14 +111,14 @@ export function EntrySheet({ entry, onDelete, onClose }: EntrySheetProps): React
       </RowGroup>
       <Columns>
         <Button
-          variant="danger"
-          label={t('common.delete')}
-          onPress={() => saveAndClose(() => onDelete(entry.id))}
-        />
-        <Button
           variant="secondary"
           label={t('lists.entries.addToSetlist')}
           onPress={() => saveAndClose(() => addToSetlist([{ songRef }]))}
+        />
+        <Button
+          variant="secondary"
+          label={t('lists.logSong')}
+          onPress={() => saveAndClose(() => navigation.navigate('LogForm', { songRef, key }))}
         />
       </Columns>
     </Sheet>

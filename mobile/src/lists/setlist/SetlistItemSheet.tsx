@@ -52,11 +52,11 @@ export function SetlistItemSheet({ item, onRemove, onClose }: SetlistItemSheetPr
         songKey={key}
         onChange={saveKey}
       />
+      <Button variant="secondary" label={t('lists.logSong')} onPress={openLogForm} />
       <Columns>
         <Button variant="danger" label={t('lists.setlist.remove')} onPress={removeItem} />
-        <Button variant="secondary" label={t('lists.logSong')} onPress={openLogForm} />
+        <Button label={t('common.done')} onPress={onClose} />
       </Columns>
-      <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   )
 }

@@ -45,11 +45,13 @@ export function ScoreChart({ title, points, children }: ScoreChartProps): ReactE
       {children}
       <View accessible role="img" aria-label={summary} style={styles.figure}>
         {hasLine && <ScorePlot points={points} />}
-        <View style={styles.row}>
+        <View style={styles.ends}>
           {(hasLine ? [firstPoint, lastPoint] : points).map(({ x, y, label }, index) => (
-            <View key={x} style={[styles.endLabel, index > 0 && styles.lastLabel]}>
-              <Text variant="mono">{y.toFixed(1)}</Text>
-              <Text variant="caption" color="textSecondary">
+            <View key={x} style={styles.endLabel}>
+              <Text variant="mono" style={index > 0 && styles.lastText}>
+                {y.toFixed(1)}
+              </Text>
+              <Text variant="caption" color="textSecondary" style={index > 0 && styles.lastText}>
                 {label}
               </Text>
             </View>
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
   figure: { gap: spacing.sm },
+  ends: { flexDirection: 'row', gap: spacing.sm },
   endLabel: { flex: 1 },
-  lastLabel: { alignItems: 'flex-end' }
+  lastText: { textAlign: 'right' }
 })

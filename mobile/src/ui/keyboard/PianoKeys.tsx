@@ -1,9 +1,9 @@
 import { containsNote, getPitchClass, getTopNote, isBlackKey, type VocalRange } from '@keyhako/core'
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View, type TextStyle } from 'react-native'
 import { Text } from '../Text'
 import { colors } from '../tokens'
-import { getBoundsStyle, type KeyboardLayout } from './keyboard-layout'
+import { getBoundsStyle, type KeyBounds, type KeyboardLayout } from './keyboard-layout'
 
 interface PianoKeysProps {
   layout: KeyboardLayout
@@ -43,13 +43,13 @@ export function PianoKeys({
       <View style={styles.labels}>
         {keys
           .filter(([note]) => getPitchClass(note) === 0)
-          .map(([note, { left, right }]) => (
+          .map(([note, bounds]) => (
             <Text
               key={note}
               variant="monoMicro"
               color="textSecondary"
               allowFontScaling={false}
-              style={[styles.label, { left: `${(left + right) / 2}%` }]}
+              style={[styles.label, getLabelPosition(bounds)]}
             >
               {formatNote(note)}
             </Text>
@@ -57,6 +57,14 @@ export function PianoKeys({
       </View>
     </View>
   )
+}
+
+/** A label is centred under its key, except at an end of the strip, which it would overhang. */
+function getLabelPosition({ left, right }: KeyBounds): TextStyle {
+  const centre = (left + right) / 2
+  if (centre < EDGE_PERCENT) return { left: 0, textAlign: 'left' }
+  if (centre > 100 - EDGE_PERCENT) return { right: 0, textAlign: 'right' }
+  return { left: `${centre}%`, marginLeft: -LABEL_WIDTH / 2, textAlign: 'center' }
 }
 
 function getKeyColor(note: number, range: VocalRange | null): string {
@@ -69,6 +77,7 @@ function getKeyColor(note: number, range: VocalRange | null): string {
 }
 
 const LABEL_WIDTH = 64
+const EDGE_PERCENT = 3
 
 const styles = StyleSheet.create({
   keys: { height: 60 },
@@ -91,8 +100,6 @@ const styles = StyleSheet.create({
   label: {
     position: 'absolute',
     bottom: 0,
-    width: LABEL_WIDTH,
-    marginLeft: -LABEL_WIDTH / 2,
-    textAlign: 'center'
+    width: LABEL_WIDTH
   }
 })

@@ -43,6 +43,10 @@ export function RangeBand({
   const outsideBounds = isRoomierOnLeft
     ? { left: 0, right: fullBounds.left }
     : { left: fullBounds.right, right: 100 }
+  const outsideWidth = ((outsideBounds.right - outsideBounds.left) / 100) * stripWidth
+  const outsideText = `${hasRoomForLabel ? '' : `${label} `}${lowName}–${highName}`
+  const adjacentNoteName = isRoomierOnLeft ? lowName : highName
+  const hasRoomOutside = !hasRoomForLabel || outsideWidth >= estimateTextWidth(outsideText)
   const falsettoColors = {
     borderColor: color === 'neutral' ? colors.inactive : colors[color],
     backgroundColor: addOpacity(colors[color], 0.16)
@@ -69,11 +73,7 @@ export function RangeBand({
         <View
           style={[styles.band, getBoundsStyle(outsideBounds), isRoomierOnLeft && styles.endAligned]}
         >
-          {renderText(
-            `${hasRoomForLabel ? '' : `${label} `}${lowName}–${highName}`,
-            'micro',
-            'textSecondary'
-          )}
+          {renderText(hasRoomOutside ? outsideText : adjacentNoteName, 'micro', 'textSecondary')}
         </View>
       )}
     </View>
