@@ -1,0 +1,58 @@
+import { FREE_LIMITS } from '@keyhako/core'
+import { loadDemoData } from '../../demo/load-demo-data'
+import type { Driver, Scenario } from './driver'
+
+export const planning: Scenario = {
+  name: 'planning',
+  preparePhone: loadDemoData,
+  async runSteps(driver) {
+    await visitMyList(driver)
+    await visitSetlist(driver)
+    await visitPaywall(driver)
+  }
+}
+
+async function visitMyList(driver: Driver): Promise<void> {
+  const { t, visitStop, tapControl, closeSheet } = driver
+  await driver.openTab(t('common.tabs.MyList'))
+  await visitStop('my-list')
+  await tapControl('Pretender')
+  await visitStop('entry-sheet')
+  await closeSheet()
+  await tapControl(t('lists.move.handle', { title: 'Pretender' }))
+  await visitStop('move-sheet')
+  await closeSheet()
+  await tapControl(t('lists.entries.addSongs'))
+  await visitStop('add-to-my-list')
+  await driver.goBack()
+  await tapControl(t('lists.selection.start'))
+  await tapControl('Pretender', 'checkbox')
+  await visitStop('my-list-selection')
+}
+
+async function visitSetlist(driver: Driver): Promise<void> {
+  const { t, visitStop, tapControl, waitForText } = driver
+  await driver.openTab(t('lists.segments.setlist', { total: 0 }))
+  await tapControl(t('lists.setlist.markSung', { title: 'Lemon' }), 'checkbox')
+  await driver.goBack()
+  await visitStop('setlist')
+  await tapControl('Pretender')
+  await visitStop('setlist-item-sheet')
+  await driver.closeSheet()
+  await tapControl(t('lists.pick.title'))
+  await waitForText(t('lists.pick.another'))
+  await visitStop('auto-pick')
+}
+
+async function visitPaywall({ t, visitStop, tapControl, waitForText }: Driver): Promise<void> {
+  const limit = FREE_LIMITS.autoPicksPerSession
+  for (let remaining = limit - 1; remaining >= 0; remaining--) {
+    await waitForText(t('lists.pick.picksLeft', { remaining, limit }))
+    await tapControl(t('lists.pick.another'))
+  }
+  await waitForText(t('premium.startTrial'))
+  await visitStop('paywall-limit-reached')
+  await tapControl(t('premium.startTrial'))
+  await waitForText(t('premium.status.active'))
+  await visitStop('premium')
+}

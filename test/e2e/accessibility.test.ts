@@ -1,0 +1,77 @@
+import axe from 'axe-core'
+import { expect, test } from 'vitest'
+import { SCENARIOS, createDriver } from '../../dev/screenshots/tour'
+import { saveRange } from '../shared/phone'
+import { expectText, expectVisible, findButton, findSongRow } from './support/actions'
+import { setUpApp } from './support/app'
+
+const SERIOUS_IMPACTS = ['serious', 'critical']
+const MAX_TAB_PRESSES = 30
+
+const app = setUpApp()
+
+async function listSeriousViolations(page) {
+  if (await page.evaluate(() => !globalThis.axe)) await page.addScriptTag({ content: axe.source })
+  const violations = await page.evaluate(async () => {
+    const results = await globalThis.axe.run(
+      { exclude: '#preview-tools' },
+      { resultTypes: ['violations'] }
+    )
+    return results.violations
+  })
+  return violations
+    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))
+}
+
+test.for(SCENARIOS)('axe finds nothing serious in the $name scenario', async (scenario) => {
+  const { preparePhone: prepare, preparePage: beforeLoad, runSteps } = scenario
+  const page = await (prepare
+    ? app.openApp({ prepare, beforeLoad })
+    : app.openFreshApp({ beforeLoad }))
+
+  async function visitStop(name) {
+    expect.soft(await listSeriousViolations(page), name).toEqual([])
+  }
+  await runSteps(createDriver({ page, api: app.api, language: 'en', visitStop }))
+})
+
+/** Presses Tab until `control` has the focus, and expects the focus to change how it looks. */
+async function tabTo(control) {
+  const page = control.page()
+  await control.scrollIntoViewIfNeeded()
+  const { x, y, width, height } = await control.boundingBox()
+  const clip = { x: x - 2, y: y - 2, width: width + 4, height: height + 4 }
+  const unfocusedImage = await page.screenshot({ clip })
+
+  const isFocused = () => control.evaluate((element) => element.matches(':focus'))
+  for (let pressCount = 0; pressCount < MAX_TAB_PRESSES && !(await isFocused()); pressCount++) {
+    await page.keyboard.press('Tab')
+  }
+  expect(await isFocused(), `${control} has the focus`).toBe(true)
+  expect(unfocusedImage.equals(await page.screenshot({ clip })), `${control} looks unfocused`).toBe(
+    false
+  )
+}
+
+test('a song is logged by keyboard alone, with the focus visible', async () => {
+  const page = await app.openApp({ prepare: (phone) => saveRange(phone, { low: 43, high: 68 }) })
+  const { keyboard } = page
+
+  await tabTo(page.getByRole('searchbox'))
+  await keyboard.type('Lemon')
+  await tabTo(findSongRow(page, 'Lemon'))
+  await keyboard.press('Enter')
+  await tabTo(findButton(page, 'Raise the key'))
+  await keyboard.press('Enter')
+  await tabTo(page.getByRole('radio', { name: '4 stars' }))
+  await keyboard.press('Enter')
+  await tabTo(page.getByRole('textbox', { name: 'Machine score' }))
+  await keyboard.type('88.5')
+  await tabTo(findButton(page, 'Save'))
+  await keyboard.press('Enter')
+
+  await expectText(page, '88.500')
+  await expectVisible(page.getByRole('img', { name: '4 stars' }))
+  await expectVisible(findButton(page, 'Key −2. Details of Lemon'))
+})
