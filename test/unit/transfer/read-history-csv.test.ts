@@ -70,8 +70,31 @@ describe('columns', () => {
     expect(rows).toMatchObject([{ sungAt: '2026-03-15T21:30:00.000Z', hasTime: true }])
   })
 
-  it('does not take song lengths for times of day', () => {
-    expect(readText('title,date,time\nA,2026-03-15,3:45').rows).toMatchObject([{ hasTime: false }])
+  it.each(['3:45', '0:03:45', '2', '1.5時間'])(
+    'does not take the duration %j for a time',
+    (cell) => {
+      expect(readText(`title,date,time\nA,2026-03-15,${cell}`).rows).toMatchObject([
+        { hasTime: false }
+      ])
+    }
+  )
+
+  it.each(['10:00-12:00', '10:00〜22:00'])('reads the start of the time span %j', (cell) => {
+    const { rows } = readText(`title,date,time\nA,2026-03-15,${cell}`)
+    expect(rows).toMatchObject([{ sungAt: '2026-03-15T10:00:00.000Z' }])
+  })
+
+  it("reads a column of DAM's scores in thousandths", () => {
+    const { rows } = readText('contentsName,totalPoints\nA,90577\nB,100000.0\nC,-\n合計,190577')
+    expect(rows.map((row) => row.score)).toEqual([90.577, 100, null])
+  })
+
+  it('reports a five-digit score among ordinary ones', () => {
+    expect(readText('title,score\nA,88\nB,90577').problems).toMatchObject([{ code: 'outOfRange' }])
+  })
+
+  it('keeps the octave of a key beside an octave column of zeros', () => {
+    expect(readText('title,key,octave\nA,+4オク下,0').rows).toMatchObject([{ octaveShift: -1 }])
   })
 
   it('reads hollow stars as unrated in a column with filled stars', () => {
@@ -92,7 +115,7 @@ describe('date columns', () => {
     expect(readDates(['01/02/2026'])).toMatchObject({
       rows: [],
       problems: [{ line: 2, code: 'ambiguousDate' }],
-      layout: { ambiguousDate: '01/02/2026', dateOrders: ['dayFirst', 'monthFirst'] }
+      layout: { dateQuestion: { dateText: '01/02/2026' }, dateOrders: ['dayFirst', 'monthFirst'] }
     })
   })
 
@@ -110,10 +133,13 @@ describe('date columns', () => {
     expect(rows[0]?.sungAt).toBe('2026-03-15T12:00:00.000Z')
   })
 
-  it('reads a column of midnights as plain dates', () => {
-    const { rows } = readDates(['2026-03-15 00:00:00', '2026-03-16 00:00:00'])
-    expect(rows[0]).toMatchObject({ sungAt: '2026-03-15T12:00:00.000Z', hasTime: false })
-  })
+  it.each([' 00:00:00', 'T00:00:00.000Z'])(
+    'reads dates that all end in %j as plain dates',
+    (time) => {
+      const { rows } = readDates([`2026-03-15${time}`, `2026-03-15${time}`])
+      expect(rows[0]).toMatchObject({ sungAt: '2026-03-15T12:00:00.000Z', hasTime: false })
+    }
+  )
 })
 
 describe('rows', () => {
@@ -123,17 +149,44 @@ describe('rows', () => {
     expect(readText(text)).toMatchObject({
       rows: [{ title: 'A' }, { title: 'B' }],
       problems: [],
-      skippedLines: [1, 4, 6, 7, 8]
+      skippedLineCount: 5
     })
   })
 
-  it('skips a row of units', () => {
-    expect(readText('title,score\n,%\nA,90').skippedLines).toEqual([2])
+  it.each([
+    ',%',
+    '曲名,点数',
+    '最高点,90',
+    '【バラード】,',
+    '■アニソン',
+    '2026/3/15(日)',
+    'Table 2'
+  ])('skips %j', (line) => {
+    expect(readText(`title,score\n${line}\nA,90`)).toMatchObject({
+      rows: [{ title: 'A', score: 90 }],
+      problems: []
+    })
   })
 
-  it.each(['Total,Some Band', 'unknown,'])('keeps the song in %j', (line) => {
-    expect(readText(`title,artist\n${line}`).rows).toHaveLength(1)
+  it('reads each table of a sheet by its own header', () => {
+    const { rows } = readText('曲名,歌手\n糸,中島みゆき\n\n歌手,曲名,キー\nLiSA,炎,-5')
+    expect(rows).toMatchObject([
+      { title: '糸', artist: '中島みゆき' },
+      { title: '炎', artist: 'LiSA', keyShift: -5 }
+    ])
   })
+
+  it.each(['〃', '同上'])('reads %j as the cell above', (mark) => {
+    const { rows } = readText(`title,artist\nA,Queen\nB,${mark}\nC,${mark}`)
+    expect(rows.map((row) => row.artist)).toEqual(['Queen', 'Queen', 'Queen'])
+  })
+
+  it.each(['Total,Some Band', 'unknown,', 'Mean,', 'Count,', '3月9日,', '【本人映像】糸,'])(
+    'keeps the song in %j',
+    (line) => {
+      expect(readText(`title,artist\n${line}`).rows).toHaveLength(1)
+    }
+  )
 
   it('reports every bad cell with its column and value', () => {
     expect(readText('title,score\n,105').problems).toEqual([
@@ -144,6 +197,7 @@ describe('rows', () => {
 
   it.each([
     ['extraCells', 2, 'title,artist\nHello, Goodbye,The Beatles'],
+    ['spreadsheetError', 2, 'title,artist\nとくべチュ、して,#NAME?'],
     ['malformedQuotes', 2, 'title,artist\n"Hello,Adele'],
     ['missingTitleColumn', 1, 'artist,score\nQueen,90'],
     ['noRows', 1, 'title,artist\n'],

@@ -30,6 +30,10 @@ describe('readTableText', () => {
     ['unescaped quotes between tabs', 'a\tb\n"Heroes" (Live)\tBowie', ['"Heroes" (Live)', 'Bowie']],
     ['text formulas', 'a,b,c\n="007","=""1/3""",\'=LOVE', ['007', '1/3', '=LOVE']],
     ['a leading apostrophe', "a,b\n'39,Queen", ["'39", 'Queen']],
+    ['lines from a notes app', 'Hello - Adele\n\nCreep - Radiohead', ['Creep', 'Radiohead']],
+    ['full-width spaces', '糸\u3000中島みゆき\n炎\u3000LiSA\u3000-5', ['炎', 'LiSA', '-5']],
+    ['a dash in one of several titles', 'Hello\nCreep - Live', ['Creep - Live']],
+    ['an aligned Markdown rule', 'a|b\n:--|:-:', ['a', 'b']],
     ['a code fence', '```csv\na,b\nA,B\n```', ['A', 'B']]
   ])('reads %s', (_, text, expected) => {
     expect(readCells(text).at(-1)).toEqual(expected)

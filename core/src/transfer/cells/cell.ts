@@ -18,6 +18,9 @@ const PLACEHOLDER = /^([-‐-―−ー－]*|#?n\/a|n\.a\.|なし|無し)$/i
 const VALUE_PLACEHOLDER =
   /^(\?|na|nan|null|none|unknown|tbd|unrated|不明|未(定|採点|評価|設定|入力)?)$/
 
+/** What a spreadsheet saves for a failed formula, such as the artist "=LOVE". */
+export const SPREADSHEET_ERROR = /^#(NAME\?|(ERROR|REF|VALUE)!)$/
+
 /** Folds case, width, spacing and dashes, so that each value parser needs one spelling. */
 export function normalizeCell(cell: string): string {
   const text = NON_ASCII.test(cell)

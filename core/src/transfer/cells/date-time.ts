@@ -15,6 +15,7 @@ const SERIAL_DATE = /^([345]\d{4})(?:[.,](\d+))?$/
 const UNIX_TIMESTAMP = /^(1\d{9})(\d{3})?$/
 const COMPACT_DATE_TIME = /^(\d{4})(\d\d)(\d\d)[t _-]?(\d\d)(\d\d)(\d\d)?(?!\d)/
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)(?:\.0+$)?(?!\d)/
+const ISO_TIME_WITHOUT_SECONDS = /\dt\d\d:\d\d(?=-)/
 const WEEKDAY =
   /\([月火水木金土日祝・曜]+\)|[月火水木金土日]曜日?| [月火水木金土](?= \d+:|$)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?/g
 const ZONE_DESCRIPTION = /(?<=[-+]\d{4}) \(.*\)$/
@@ -28,6 +29,7 @@ export function parseDateTime(text: string, orders: readonly DateOrder[]): Parse
   const plainText = text
     .replace(COMPACT_DATE_TIME, '$1-$2-$3 $4:$5:$6')
     .replace(COMPACT_DATE, '$1-$2-$3')
+    .replace(ISO_TIME_WITHOUT_SECONDS, '$&:00')
     .replace(ZONE_DESCRIPTION, '')
     .replace(WEEKDAY, ' ')
     .replace(/[(), ]+/g, ' ')

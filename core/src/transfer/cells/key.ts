@@ -20,8 +20,8 @@ const DIRECTION =
   '(?:[-+#♯♭b↑↓]|[下上]げ?|down|up|lower|higher|flat|sharp|マイナス|プラス|ダウン|アップ)'
 const SIGNED_NUMBER = new RegExp(`^(?:${DIRECTION}?\\d+|\\d+${DIRECTION})$`)
 const ORIGINAL_KEY =
-  /^(?:原曲?|原調|標準|オリジナル|そのまま|変更なし|orig(?:inal|\.)?|same|nochange|standard|default|(?:±|\+\/?-)0)/
-const FILLER = /キー|key|semitones?|half-?steps?|st$|半音|[つ個]|[.,]0+$/g
+  /^0?(?:原曲?|原調|標準|オリジナル|そのまま|変更なし|orig(?:inal|\.)?|same|nochange|standard|default|(?:±|\+\/?-)0)/
+const FILLER = /キー|key|semitones?|half-?steps?|st$|半音|[つ個る]|[.,]0+$/g
 const OCTAVE_FILLER = new RegExp(`${OCTAVE}|an |[.,]0+$| `, 'g')
 const CONNECTOR = /[ので&()]|[,、・/](?!\d)|and/g
 

@@ -15,14 +15,17 @@ const ZONE_SUFFIX = / ?(?:(?:utc|gmt)?([-+])(0?\d|1[0-4])(?::?([0-5]\d))?|(z|utc
 const MERIDIEM = / ?([ap]\.?m\.?|午[前後]) ?/
 const CLOCK_TIME =
   /^(\d{1,2})(?:[:時] ?(?:([0-5]?\d)(?:[:分] ?(?:([0-5]?\d)(?:[.,](\d+))?秒?)?)?)?)?$/
+/** The end of "19:00-22:00". A negative offset is told from it by the seconds before it. */
+const SPAN_END = /(?<=^\d\d?:\d\d) ?[-~〜] ?(\d\d?:\d\d)?$/
 const DAY_FRACTION = /^0\.\d+$/
 
 /** Parses normalized text such as "21:30", "9:30 pm", "午後9時半" or "12:30:00.5+09:00". */
 export function parseTimeOfDay(text: string): ParsedCell<TimeOfDay> {
   if (DAY_FRACTION.test(text)) return { value: convertDayFraction(Number(text)) }
 
-  const zone = ZONE_SUFFIX.exec(text)
-  const clockText = text.slice(0, zone?.index)
+  const startText = text.replace(SPAN_END, '')
+  const zone = ZONE_SUFFIX.exec(startText)
+  const clockText = startText.slice(0, zone?.index)
   const meridiem = MERIDIEM.exec(clockText)?.[0] ?? ''
   const clock = CLOCK_TIME.exec(clockText.replace(meridiem, '').replace('時半', ':30'))
   if (!clock) return { problem: 'unreadable' }

@@ -46,6 +46,7 @@ export type ImportProblemCode =
   | 'missingTitleColumn'
   | 'missingTitle'
   | 'extraCells'
+  | 'spreadsheetError'
 
 export interface ImportProblem<Code = ImportProblemCode> {
   line: number
@@ -55,6 +56,12 @@ export interface ImportProblem<Code = ImportProblemCode> {
   /** The 0-based column index. */
   column: number | null
   value: string
+}
+
+export interface ImportRowResult {
+  /** Null when the row has problems, and for a row that holds no song, such as a total. */
+  row: ImportedRow | null
+  problems: ImportProblem[]
 }
 
 export function createLineProblem<Code extends string>(

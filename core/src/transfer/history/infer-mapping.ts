@@ -2,7 +2,7 @@ import { DATE_ORDERS } from '../cells/calendar-date'
 import { isPlaceholder, parseValueCell, type ParsedCell } from '../cells/cell'
 import { parseDateTime } from '../cells/date-time'
 import { parseKey } from '../cells/key'
-import { parseRating } from '../cells/rating'
+import { createRatingParser } from '../cells/rating'
 import { parseScoreWithUnit } from '../cells/score'
 import { parseTimeOfDay } from '../cells/time-of-day'
 import type { ColumnMapping } from '../table/header'
@@ -38,7 +38,7 @@ function getCandidateFields(cells: readonly string[]): ImportField[] {
   // Unsigned small numbers could be keys, ratings or row numbers, so the singer maps them.
   if (cells.every((cell) => BARE_NUMBER.test(cell.normalize('NFKC')))) return []
   if (isMostlyParsed(parseKey) && cells.every((cell) => !/[★☆⭐/]/.test(cell))) return ['key']
-  if (isMostlyParsed((text) => parseRating(text, true))) return ['rating']
+  if (isMostlyParsed(createRatingParser(cells))) return ['rating']
   if (isMostlyParsed(parseTimeOfDay)) return ['time']
   return ['title', 'artist']
 }

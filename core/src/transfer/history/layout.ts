@@ -1,8 +1,8 @@
 import type { DateOrder } from '../cells/calendar-date'
-import { findHeaderRow, type ColumnMapping, type HeaderRow } from '../table/header'
+import type { ColumnMapping } from '../table/header'
 import type { Table, TableRow } from '../table/table'
-import { HISTORY_COLUMN_ALIASES } from './column-aliases'
 import { detectDateFormat, type DateColumnFormat } from './date-column'
+import { findHistoryHeader } from './history-header'
 import { IMPORT_FIELDS, type ImportField } from './imported-row'
 import { inferMapping } from './infer-mapping'
 
@@ -35,7 +35,8 @@ export interface ImportLayout extends DateColumnFormat {
 
 const SAMPLED_ROW_COUNT = 50
 const SHOWN_SAMPLE_COUNT = 3
-const MAX_CAPTION_ROW_COUNT = 2
+/** The length of a song ("3:45", "0:03:45") or of a visit ("2", "1.5時間"). */
+const DURATION = /^((0?0:0)?[1-9]:\d\d|\d(\.\d+)? ?(時間|h)?)$/
 
 /** Makes every decision that concerns a whole column, before any row is read. */
 export function detectImportLayout(table: Table, overrides: ImportOverrides = {}): ImportLayout {
@@ -59,9 +60,7 @@ export function detectImportLayout(table: Table, overrides: ImportOverrides = {}
   const mapping =
     overrides.mapping ??
     omitDurationColumn(knownHeader?.mapping ?? inferMapping(samplesByColumn), samplesByColumn)
-  const dateFormat = overrides.dateOrder
-    ? { dateOrders: [overrides.dateOrder], ambiguousDate: null }
-    : detectDateFormat(getFilledCells(dataRows, mapping.date))
+  const dateFormat = detectDateFormat(getFilledCells(dataRows, mapping.date), overrides.dateOrder)
   const isOwnExport = IMPORT_FIELDS.every((field, column) => header?.cells[column] === field)
   return { header, dataRows, columns, mapping, isOwnExport, ...dateFormat }
 }
@@ -89,27 +88,13 @@ export function getFilledCells(rows: readonly TableRow[], column: number | undef
   return rows.map((row) => row.cells[column] ?? '').filter(Boolean)
 }
 
-function findHistoryHeader(rows: readonly TableRow[]): HeaderRow<ImportField> | null {
-  const header = findHeaderRow(rows, HISTORY_COLUMN_ALIASES, [])
-  if (!header || Object.keys(header.mapping).length > 1) return header
-
-  // One known name could be a song called "Name", so it counts only at the top of the table.
-  const titleHeader = findHeaderRow(
-    rows.slice(0, MAX_CAPTION_ROW_COUNT + 1),
-    HISTORY_COLUMN_ALIASES,
-    ['title']
-  )
-  const rowsAbove = rows.slice(0, titleHeader?.rowIndex ?? 0)
-  return rowsAbove.every((row) => row.cells.filter(Boolean).length === 1) ? titleHeader : null
-}
-
-/** A "Time" column whose values all look like "3:45" holds song lengths, not times of day. */
+/** A column named "Time" can hold durations in place of times of day. */
 function omitDurationColumn(
   mapping: ColumnMapping<ImportField>,
   samplesByColumn: readonly string[][]
 ): ColumnMapping<ImportField> {
   const { time, ...otherFields } = mapping
   const samples = time === undefined ? [] : (samplesByColumn[time] ?? [])
-  const isDuration = samples.length > 0 && samples.every((cell) => /^[1-9]:\d\d$/.test(cell))
+  const isDuration = samples.length > 0 && samples.every((cell) => DURATION.test(cell))
   return isDuration ? otherFields : mapping
 }

@@ -4,23 +4,24 @@ import {
   createLineProblem,
   type ImportProblem,
   type ImportProblemCode,
+  type ImportRowResult,
   type ImportedRow
 } from './imported-row'
 import { detectImportLayout, type ImportLayout, type ImportOverrides } from './layout'
-import { createImportRowReader, type ImportRowResult } from './row-reader'
+import { createImportRowReader } from './row-reader'
 
-export interface ReadHistoryOptions extends ImportOverrides {
+interface ReadHistoryOptions extends ImportOverrides {
   /** The IANA time zone of dates that state no offset. */
   timeZone: string
 }
 
-export interface HistoryCsvResult<Code = ImportProblemCode> {
+interface HistoryCsvResult<Code = ImportProblemCode> {
   /** The rows that have no problem. */
   rows: ImportedRow[]
   /** In line order. */
   problems: ImportProblem<Code>[]
-  /** Lines that hold no song: captions above the header, repeated headers and totals. */
-  skippedLines: number[]
+  /** The lines that hold no song: captions, headings, further headers and totals. */
+  skippedLineCount: number
   layout: ImportLayout
 }
 
@@ -32,7 +33,12 @@ export function readHistoryCsv(
   const table = readTable(bytes)
   const layout = detectImportLayout(table, options)
   if (table.failure) {
-    return { rows: [], problems: [createLineProblem(1, table.failure)], skippedLines: [], layout }
+    return {
+      rows: [],
+      problems: [createLineProblem(1, table.failure)],
+      skippedLineCount: 0,
+      layout
+    }
   }
   const readRow = createImportRowReader(layout, options.timeZone)
   return collectImportResults(table, layout, layout.dataRows.map(readRow))
@@ -45,20 +51,18 @@ export function collectImportResults(
   rowResults: readonly ImportRowResult[]
 ): HistoryCsvResult {
   const fileProblem = findFileProblem(table, layout)
-  if (fileProblem) return { rows: [], problems: [fileProblem], skippedLines: [], layout }
+  if (fileProblem) return { rows: [], problems: [fileProblem], skippedLineCount: 0, layout }
 
   const problems = [
     ...table.problems.map(({ line, code, value }) => createLineProblem(line, code, value)),
     ...rowResults.flatMap((result) => result.problems)
   ]
-  const skippedRows = [
-    ...table.rows.filter((row) => row.line < (layout.header?.line ?? 0)),
-    ...layout.dataRows.filter((_, index) => isSkipped(rowResults[index]))
-  ]
+  const captionCount = layout.header ? table.rows.indexOf(layout.header) : 0
+  const skippedResults = rowResults.filter((result) => !result.row && result.problems.length === 0)
   return {
-    rows: rowResults.map((result) => result.row).filter((row) => row !== null),
+    rows: rowResults.flatMap((result) => result.row ?? []),
     problems: problems.sort((first, second) => first.line - second.line),
-    skippedLines: skippedRows.map((row) => row.line),
+    skippedLineCount: captionCount + skippedResults.length,
     layout
   }
 }
@@ -69,8 +73,4 @@ function findFileProblem(table: Table, layout: ImportLayout): ImportProblem | nu
     return table.problems.length === 0 ? createLineProblem(line, 'noRows') : null
   }
   return layout.mapping.title === undefined ? createLineProblem(line, 'missingTitleColumn') : null
-}
-
-function isSkipped(result: ImportRowResult | undefined): boolean {
-  return result?.row === null && result.problems.length === 0
 }

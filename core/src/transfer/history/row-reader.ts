@@ -1,106 +1,67 @@
-import { MAX_LENGTH } from '../../contract'
-import { stripMachineSuffix } from '../../search'
-import { isPlaceholder, parseValueCell, type ParsedCell } from '../cells/cell'
-import { parseKey, parseOctave } from '../cells/key'
-import { FILLED_STAR, parseRating } from '../cells/rating'
-import { parseScoreWithUnit } from '../cells/score'
-import { parseTags } from '../cells/tags'
-import { parseText } from '../cells/text'
-import { parseTimeOfDay } from '../cells/time-of-day'
+import type { ColumnMapping } from '../table/header'
 import type { TableRow } from '../table/table'
-import {
-  createLineProblem,
-  type ImportField,
-  type ImportProblem,
-  type ImportProblemCode,
-  type ImportedRow
-} from './imported-row'
-import { getFilledCells, type ImportLayout } from './layout'
-import { isNonDataRow } from './non-data-rows'
-import { createSungAtParser } from './sung-at'
+import { createFieldReader } from './field-reader'
+import { createHeaderMatcher } from './history-header'
+import { createLineProblem, type ImportField, type ImportRowResult } from './imported-row'
+import type { ImportLayout } from './layout'
+import { isEmptyRow, isHeadingOrSummary } from './non-data-rows'
 
-export interface ImportRowResult {
-  /** Null when the row has problems, and for a row that holds no song, such as a total. */
-  row: ImportedRow | null
-  problems: ImportProblem[]
-}
+const SKIPPED_ROW: ImportRowResult = { row: null, problems: [] }
+const DITTO_MARKS = ['〃', '同上']
 
-/** Returns the function that reads one of `layout.dataRows`, so a caller can work in slices. */
+/**
+ * Returns the function that reads `layout.dataRows`, one call a row and in order, so that a caller
+ * can work in slices. A further header starts a new table, which can have other columns.
+ */
 export function createImportRowReader(
   layout: ImportLayout,
   timeZone: string
 ): (tableRow: TableRow) => ImportRowResult {
-  const { header, mapping, isOwnExport } = layout
-  const parseSungAt = createSungAtParser(layout, timeZone)
-  const hasFilledStars = FILLED_STAR.test(getFilledCells(layout.dataRows, mapping.rating).join(''))
+  const readFields = createFieldReader(layout, timeZone)
+  const matchHeader = createHeaderMatcher()
+  let { header, mapping } = layout
+  let previousCells: string[] = []
 
-  function readFields({ line, cells }: TableRow): ImportRowResult {
-    const problems: ImportProblem[] = []
-
-    function getCell(field: ImportField): string {
-      const column = mapping[field]
-      return column === undefined ? '' : (cells[column] ?? '')
-    }
-
-    function getOptionalText(field: ImportField): string {
-      const cell = getCell(field)
-      return isOwnExport || !isPlaceholder(cell) ? cell : ''
-    }
-
-    function addProblem(field: ImportField, code: ImportProblemCode): void {
-      problems.push({ line, code, field, column: mapping[field] ?? null, value: getCell(field) })
-    }
-
-    function unwrapCell<Value>(field: ImportField, parsed: ParsedCell<Value>): Value | null {
-      if (parsed.problem) addProblem(field, parsed.problem)
-      return parsed.value ?? null
-    }
-
-    function readValue<Value>(
-      field: ImportField,
-      parse: (text: string) => ParsedCell<Value>
-    ): Value | null {
-      return unwrapCell(field, parseValueCell(getCell(field), parse))
-    }
-
-    function readText(field: 'artist' | 'memo' | 'machine'): string | null {
-      return unwrapCell(field, parseText(getOptionalText(field), MAX_LENGTH[field]))
-    }
-
-    function readTitle(): string {
-      const { value, problem } = parseText(getCell('title'), MAX_LENGTH.title)
-      if (value) return isOwnExport ? value : stripMachineSuffix(value)
-      addProblem('title', problem ?? 'missingTitle')
-      return ''
-    }
-
-    const title = readTitle()
-    const key = readValue('key', parseKey)
-    const time = readValue('time', parseTimeOfDay)
-    const date = readValue('date', (text) => parseSungAt(text, time))
-    const row: ImportedRow = {
-      line,
-      title,
-      artist: readText('artist') ?? '',
-      keyShift: key?.keyShift ?? null,
-      octaveShift: readValue('octave', parseOctave) ?? key?.octaveShift ?? 0,
-      score: readValue('score', parseScoreWithUnit),
-      rating: readValue('rating', (text) => parseRating(text, hasFilledStars)),
-      memo: readText('memo'),
-      tags: unwrapCell('tags', parseTags(getOptionalText('tags'))) ?? [],
-      machine: readText('machine'),
-      sungAt: date?.sungAt ?? null,
-      hasTime: date?.hasTime ?? false
-    }
-    return { row: problems.length === 0 ? row : null, problems }
+  /** Null unless `cells` is a header. */
+  function findHeaderMapping(cells: string[]): ColumnMapping<ImportField> | null {
+    if (isRepeatedHeader(cells, layout)) return layout.mapping
+    const newMapping = layout.isOwnExport ? null : matchHeader(cells)
+    const isTranslation = layout.header !== null && previousCells.length === 0
+    return newMapping && isTranslation ? layout.mapping : newMapping
   }
 
   return (tableRow) => {
-    if (isNonDataRow(tableRow.cells, layout)) return { row: null, problems: [] }
+    const headerMapping = findHeaderMapping(tableRow.cells)
+    if (headerMapping) {
+      header = tableRow
+      mapping = headerMapping
+      return SKIPPED_ROW
+    }
+
+    const { line, cells } = tableRow
+    if (isEmptyRow(cells, mapping)) return SKIPPED_ROW
+    if (!layout.isOwnExport && isHeadingOrSummary(cells, mapping.date)) return SKIPPED_ROW
 
     // A cell past the header usually means that an unquoted delimiter has shifted the others.
-    const extraCell = header && tableRow.cells.slice(header.cells.length).find(Boolean)
-    if (!extraCell) return readFields(tableRow)
-    return { row: null, problems: [createLineProblem(tableRow.line, 'extraCells', extraCell)] }
+    const extraCell = header && cells.slice(header.cells.length).find(Boolean)
+    if (extraCell)
+      return { row: null, problems: [createLineProblem(line, 'extraCells', extraCell)] }
+    if (layout.isOwnExport) return readFields(tableRow, mapping)
+
+    previousCells = resolveDittoMarks(cells, previousCells)
+    return readFields({ line, cells: previousCells }, mapping)
   }
+}
+
+function isRepeatedHeader(cells: string[], { header, mapping }: ImportLayout): boolean {
+  return (
+    header !== null &&
+    Object.values(mapping).every((column) => cells[column] === header.cells[column])
+  )
+}
+
+function resolveDittoMarks(cells: string[], previousCells: string[]): string[] {
+  return cells.map((cell, column) =>
+    DITTO_MARKS.includes(cell) ? (previousCells[column] ?? cell) : cell
+  )
 }

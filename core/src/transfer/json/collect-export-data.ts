@@ -1,6 +1,5 @@
 import type { CatalogSong, Performance, SongRef } from '../../contract'
 import { PROFILE_ROW_ID, findSong, type Library } from '../../library'
-import { compareStrings } from '../../text'
 import type { ExportData, ExportItem, ExportedRange, ExportedSong } from './export-schema'
 
 type SongsById = ReadonlyMap<string, CatalogSong>
@@ -28,9 +27,6 @@ export function hasMissingSongs(library: Library, catalogSongsById: SongsById): 
 
 /** The live rows, with songs and tags by name. Fields are listed, so that no other can leak. */
 export function collectExportData(library: Library, catalogSongsById: SongsById): ExportData {
-  const setlistItems = [...library.listSetlistItems()].sort((first, second) =>
-    compareStrings(first.sessionDate, second.sessionDate)
-  )
   return {
     range: getExportedRange(library),
     tags: library.listTags().map(({ name, createdAt, id }) => ({ name, createdAt, id })),
@@ -54,7 +50,7 @@ export function collectExportData(library: Library, catalogSongsById: SongsById)
       createdAt: entry.createdAt,
       id: entry.id
     })),
-    setlists: setlistItems.map((item) => ({
+    setlists: library.listSetlistItems().map((item) => ({
       sessionDate: item.sessionDate,
       ...describeSong(library, catalogSongsById, item.songRef),
       plannedKey: item.plannedKey,

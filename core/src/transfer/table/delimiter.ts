@@ -1,5 +1,7 @@
 /** In order of preference on a tie. */
 const DELIMITERS = ['\t', ',', ';', '|']
+/** What people type between a title and an artist. Titles contain these too, so every line must. */
+const TYPED_DELIMITERS = [' / ', '／', ' - ', ' – ', '\u3000']
 const QUOTED_CELL = /(^|[\n\t,;|]) *"[^"]*(?:""[^"]*)*"/g
 const SAMPLE_LENGTH = 32_000
 const SAMPLE_LINE_COUNT = 100
@@ -12,12 +14,18 @@ const MAX_WIDTH_BONUS = 3
 export function detectDelimiter(text: string): string {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH)
   const lines = sample.replace(QUOTED_CELL, '$1').split('\n', SAMPLE_LINE_COUNT)
-  let best = { delimiter: ',', score: 0 }
+  let best = { delimiter: findTypedDelimiter(lines.filter(Boolean)) ?? ',', score: 0 }
   for (const delimiter of DELIMITERS) {
     const score = scoreDelimiter(lines, delimiter)
     if (score > best.score) best = { delimiter, score }
   }
   return best.delimiter
+}
+
+function findTypedDelimiter(lines: readonly string[]): string | undefined {
+  return TYPED_DELIMITERS.find(
+    (delimiter) => lines.length > 1 && lines.every((line) => line.includes(delimiter))
+  )
 }
 
 function scoreDelimiter(lines: readonly string[], delimiter: string): number {

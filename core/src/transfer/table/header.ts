@@ -35,12 +35,12 @@ export function findHeaderRow<Field extends string>(
   aliases: ColumnAliases<Field>,
   requiredFields: readonly NoInfer<Field>[]
 ): HeaderRow<Field> | null {
-  const aliasIndex = createAliasIndex(aliases)
+  const mapColumns = createColumnMapper(aliases)
   let best: HeaderRow<Field> | null = null
   let bestFieldCount = 0
 
   for (const [rowIndex, row] of rows.slice(0, SEARCHED_ROW_COUNT).entries()) {
-    const mapping = mapColumns(row.cells, aliasIndex)
+    const mapping = mapColumns(row.cells)
     const fieldCount = Object.keys(mapping).length
     if (fieldCount > bestFieldCount && requiredFields.every((field) => field in mapping)) {
       best = { rowIndex, mapping }
@@ -50,18 +50,20 @@ export function findHeaderRow<Field extends string>(
   return best
 }
 
-function createAliasIndex<Field extends string>(
+/** Returns the function that finds the fields that a row's cells name. */
+export function createColumnMapper<Field extends string>(
   aliases: ColumnAliases<Field>
-): Map<string, AliasMatch<Field>> {
+): (cells: readonly string[]) => ColumnMapping<Field> {
   const fields = Object.keys(aliases) as Field[]
-  return new Map(
+  const aliasIndex = new Map(
     fields.flatMap((field) =>
       aliases[field].map((alias, rank) => [normalizeHeader(alias), { field, rank }] as const)
     )
   )
+  return (cells) => matchAliases(cells, aliasIndex)
 }
 
-function mapColumns<Field extends string>(
+function matchAliases<Field extends string>(
   cells: readonly string[],
   aliasIndex: Map<string, AliasMatch<Field>>
 ): ColumnMapping<Field> {

@@ -3,7 +3,7 @@ import { unescapeFormula } from './formula-escape'
 import type { Table } from './table'
 
 /** A blank cell, or part of a horizontal rule or code fence around a pasted table. */
-const DECORATION = /^(|:?-{3,}:?|```\w*)$/
+const DECORATION = /^(|-{3,}|:-+:?|-+:|```\w*)$/
 
 /** Splits `text`, whose lines end in LF, into rows that know their line numbers. */
 export function parseRows(text: string, delimiter: string): Table {

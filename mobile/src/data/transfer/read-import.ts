@@ -4,7 +4,6 @@ import {
   createImportRowReader,
   createRowConverter,
   detectImportLayout,
-  getDateQuestion,
   readExportItem,
   readFileText,
   readImportSource,
@@ -27,9 +26,7 @@ export interface ImportReading extends ImportContents {
   problems: (ImportProblem | ExportProblem)[]
   /** Null for a JSON export. */
   layout: ImportLayout | null
-  /** Stays set after it is answered, so that the answer can be changed. */
   dateQuestion: DateQuestion | null
-  /** Captions, repeated headers and totals. */
   skippedLineCount: number
 }
 
@@ -74,16 +71,11 @@ async function readJsonItems(file: ExportFile, slicer: Slicer): Promise<ImportRe
 
 async function readTableRows(
   table: Table,
-  { dateOrder, ...columnOverrides }: ImportOverrides,
+  overrides: ImportOverrides,
   timeZone: string,
   slicer: Slicer
 ): Promise<ImportReading> {
-  const detectedLayout = detectImportLayout(table, columnOverrides)
-  const dateQuestion = getDateQuestion(detectedLayout)
-  const layout =
-    dateQuestion && dateOrder
-      ? detectImportLayout(table, { ...columnOverrides, dateOrder })
-      : detectedLayout
+  const layout = detectImportLayout(table, overrides)
   await slicer.yieldIfDue(READING_START)
 
   const readRow = createImportRowReader(layout, timeZone)
@@ -92,14 +84,14 @@ async function readTableRows(
     const { row, problems } = readRow(tableRow)
     return { row, problems, record: row && convertRow(row) }
   })
-  const { problems, skippedLines } = collectImportResults(table, layout, results)
+  const { problems, skippedLineCount } = collectImportResults(table, layout, results)
   return {
     records: results.flatMap((result) => result.record ?? []),
     range: null,
     hasExactNames: layout.isOwnExport,
     problems,
     layout,
-    dateQuestion,
-    skippedLineCount: skippedLines.length
+    dateQuestion: layout.dateQuestion,
+    skippedLineCount
   }
 }
