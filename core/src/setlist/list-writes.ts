@@ -46,7 +46,8 @@ export function planEditListEntry(
 
 /**
  * Saves a form that was opened on `openedEntry`. If a sync has merged or deleted that entry since,
- * the edit goes to the song's current entry or restores it, so that a typed note is not lost.
+ * the edit goes to the song's current entry or restores it, so that a typed note is not lost. An
+ * untouched note does not replace one that a sync has brought.
  */
 export function planSaveListEntry(
   context: WriteContext,
@@ -56,7 +57,9 @@ export function planSaveListEntry(
   const { library } = context
   const storedEntry = library.getRow('listEntries', openedEntry.id)
   const liveEntry = storedEntry?.deleted ? library.findListEntry(openedEntry.songRef) : storedEntry
-  return draftEntryEdit(context, liveEntry ?? openedEntry, edit)
+  const entry = liveEntry ?? openedEntry
+  const { note, ...otherFields } = edit
+  return draftEntryEdit(context, entry, note === openedEntry.note ? otherFields : edit)
 }
 
 /** A changed key also becomes the key of the song's unsung row in today's setlist. */

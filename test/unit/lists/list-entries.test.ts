@@ -43,6 +43,15 @@ describe('editing an entry', () => {
   })
 })
 
+test('saving a form with an untouched note keeps a note that arrived while it was open', async () => {
+  await editListEntry(phone, songRef, { note: 'From the other phone' })
+  const edit = { plannedKey: 2, note: entry.note }
+  await phone.libraryStore.saveRows((context) => planSaveListEntry(context, entry, edit))
+  expect(phone.getLibrary().listEntries()).toMatchObject([
+    { plannedKey: 2, note: 'From the other phone' }
+  ])
+})
+
 describe('saving a form whose entry was deleted while it was open', () => {
   const saveNote = () =>
     phone.libraryStore.saveRows((context) => planSaveListEntry(context, entry, { note: 'Typed' }))
