@@ -10,7 +10,7 @@ import { SimulatedPhone, StorageFaultError } from './simulated-phone'
 
 const PHONE_COUNT = 3
 const STEP_COUNT = 120
-const MAX_SETTLING_ROUND_COUNT = 6
+const MAX_CONVERGENCE_ROUND_COUNT = 6
 const UNDO_PROBABILITY = 0.1
 const LATE_DELIVERY_PROBABILITY = 0.1
 const CONCURRENT_STEP_PROBABILITY = 0.3
@@ -33,7 +33,7 @@ export async function runSimulation(
   const simulation = new Simulation(phones, account, random, eventCounts)
   try {
     await simulation.runWithFaults()
-    await simulation.settleAndVerify()
+    await simulation.convergeAndVerify()
   } finally {
     proxies.forEach((proxy) => proxy.stopProxy())
   }
@@ -65,7 +65,7 @@ class Simulation {
   }
 
   /** Ends the faults, and syncs every phone until a whole round changes nothing on the server. */
-  async settleAndVerify(): Promise<void> {
+  async convergeAndVerify(): Promise<void> {
     this.isNetworkFaulty = false
     for (const phone of this.phones) {
       phone.appProcess.nextFault = null
@@ -76,7 +76,7 @@ class Simulation {
     let previousRows: OracleRow[] | undefined
     let serverRows = await this.account.readRows()
     for (let roundCount = 0; !isDeepStrictEqual(serverRows, previousRows); roundCount += 1) {
-      assert(roundCount < MAX_SETTLING_ROUND_COUNT, 'The phones keep rewriting rows')
+      assert(roundCount < MAX_CONVERGENCE_ROUND_COUNT, 'The phones keep rewriting rows')
       for (const phone of this.phones) await this.syncPhone(phone)
       previousRows = serverRows
       serverRows = await this.account.readRows()

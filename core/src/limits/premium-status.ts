@@ -5,14 +5,14 @@ import type { StorePurchase } from './store-purchase'
 type PremiumAccount = Pick<AccountFields, 'id' | 'premium' | 'premiumUntil'>
 
 /** Why a subscription that the store lists as active grants no premium. */
-export type PurchaseProblem = 'refused' | 'ownedByAnotherAccount' | 'ownerSignedOut'
+type PurchaseProblem = 'refused' | 'ownedByAnotherAccount' | 'ownerSignedOut'
 
 export interface PremiumStatus {
   isPremium: boolean
   /** The end of the paid period. Null without premium, and where the store does not report it. */
   premiumUntil: string | null
-  /** When premium lapses unless the store or the server extends it. Null without premium. */
-  lapseTimeMs: number | null
+  /** When premium expires unless the store or the server extends it. Null without premium. */
+  expiryTimeMs: number | null
   purchaseProblem: PurchaseProblem | null
 }
 
@@ -27,13 +27,13 @@ export function decidePremiumStatus(
   if (hasAccountPremium(account, now)) {
     return createPremiumStatus(account.premiumUntil, Date.parse(account.premiumUntil))
   }
-  if (!purchase || getLapseTimeMs(purchase) <= now.getTime()) return createFreeStatus(null)
+  if (!purchase || getExpiryTimeMs(purchase) <= now.getTime()) return createFreeStatus(null)
 
   const problem = findPurchaseProblem(account, purchase)
   if (problem) return createFreeStatus(problem)
   // After the server has accepted a purchase, the store adds only a renewal that the server missed.
   if (purchase.verification && !isRenewal(account, purchase)) return createFreeStatus(null)
-  return createPremiumStatus(purchase.expiresAt, getLapseTimeMs(purchase))
+  return createPremiumStatus(purchase.expiresAt, getExpiryTimeMs(purchase))
 }
 
 /** Whether the server grants premium at `now`, going by its last reply. */
@@ -70,15 +70,15 @@ function isRenewal(account: PremiumAccount | null, { confirmedAt }: StorePurchas
 }
 
 /** Without a reported expiry, a purchase lasts at most one period past its last confirmation. */
-function getLapseTimeMs({ expiresAt, confirmedAt, planId }: StorePurchase): number {
+function getExpiryTimeMs({ expiresAt, confirmedAt, planId }: StorePurchase): number {
   if (expiresAt !== null) return Date.parse(expiresAt)
   return addMonths(Date.parse(confirmedAt), PERIOD_MONTHS[planId]).getTime()
 }
 
-function createPremiumStatus(premiumUntil: string | null, lapseTimeMs: number): PremiumStatus {
-  return { isPremium: true, premiumUntil, lapseTimeMs, purchaseProblem: null }
+function createPremiumStatus(premiumUntil: string | null, expiryTimeMs: number): PremiumStatus {
+  return { isPremium: true, premiumUntil, expiryTimeMs, purchaseProblem: null }
 }
 
 function createFreeStatus(purchaseProblem: PurchaseProblem | null): PremiumStatus {
-  return { isPremium: false, premiumUntil: null, lapseTimeMs: null, purchaseProblem }
+  return { isPremium: false, premiumUntil: null, expiryTimeMs: null, purchaseProblem }
 }

@@ -34,3 +34,11 @@ export function transposeRange(range: VocalRange, semitones: number): VocalRange
 export function getTopNote(range: VocalRange): number {
   return Math.max(range.high, range.falsettoHigh ?? range.high)
 }
+
+export function isSameRange(first: VocalRange, second: VocalRange): boolean {
+  return (
+    first.low === second.low &&
+    first.high === second.high &&
+    (first.falsettoHigh ?? null) === (second.falsettoHigh ?? null)
+  )
+}

@@ -6,7 +6,7 @@ import { drawCandidate, listPickCandidates } from './pick-pool'
 export const sessionPicksSchema = z.object({
   sessionDate: dateSchema.nullable(),
   pickCount: z.int().min(0),
-  /** The songs drawn since the pool was last used up. */
+  /** The songs drawn since the pool was last exhausted. */
   drawnSongIds: z.array(songIdSchema),
   /** The latest pick, which can be shown again at no cost. */
   currentSongRef: songRefSchema.nullable()
@@ -49,7 +49,7 @@ export function resumeOrDrawPick(context: PickContext): PickResult {
   return isInPool ? { outcome: 'picked', songRef, picks: storedPicks } : drawPick(context)
 }
 
-/** Draws a song other than the current pick. No song repeats until the pool is used up. */
+/** Draws a song other than the current pick. No song repeats until the pool is exhausted. */
 export function drawPick(context: PickContext): PickResult {
   const { library, now, storedPicks, pickLimit, randomNumber } = context
   const sessionDate = getSessionDate(now)
@@ -67,15 +67,15 @@ export function drawPick(context: PickContext): PickResult {
 
   const drawnIds = new Set(drawnSongIds)
   const undrawnCandidates = otherCandidates.filter(({ songRef }) => !drawnIds.has(songRef.id))
-  const isPoolUsedUp = undrawnCandidates.length === 0
+  const isPoolExhausted = undrawnCandidates.length === 0
   const { songRef } = drawCandidate(
-    isPoolUsedUp ? otherCandidates : undrawnCandidates,
+    isPoolExhausted ? otherCandidates : undrawnCandidates,
     randomNumber
   )
   const picks = {
     sessionDate,
     pickCount: pickCount + 1,
-    drawnSongIds: isPoolUsedUp ? [songRef.id] : [...drawnSongIds, songRef.id],
+    drawnSongIds: isPoolExhausted ? [songRef.id] : [...drawnSongIds, songRef.id],
     currentSongRef: songRef
   }
   return { outcome: 'picked', songRef, picks }

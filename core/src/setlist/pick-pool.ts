@@ -3,9 +3,9 @@ import type { Library } from '../library'
 import { collectSungSongIds } from './session'
 
 /** Why a song is in the pool. Where several reasons hold, it is the one with the highest weight. */
-export type PickReason = 'practice' | 'highRating' | 'listed' | 'sungBefore'
+type PickReason = 'practice' | 'highRating' | 'listed' | 'sungBefore'
 
-export interface PickCandidate {
+interface PickCandidate {
   songRef: SongRef
   weight: number
 }

@@ -9,7 +9,7 @@ import {
 } from '../library'
 import { POSITION_GAP, getNextPosition, repositionRows } from './positions'
 
-export type SetlistItemEdit = Partial<Pick<SetlistItem, 'plannedKey' | 'plannedOctave' | 'sung'>>
+type SetlistItemEdit = Partial<Pick<SetlistItem, 'plannedKey' | 'plannedOctave' | 'sung'>>
 
 export interface SetlistAddition {
   songRef: SongRef

@@ -34,10 +34,10 @@ export function planApplyPushResponse(
   { newer, refused }: PushResponse
 ): RowRecord[] {
   const newerRows = new Map(
-    listChangedRows(newer).map((row) => [getKey(row.table, row.row.id), row])
+    listChangedRows(newer).map((row) => [getRowKey(row.table, row.row.id), row])
   )
   const refusalCodes = new Map(
-    refused.map(({ table, id, code }) => [getKey(table, id ?? PROFILE_ROW_ID), code])
+    refused.map(({ table, id, code }) => [getRowKey(table, id ?? PROFILE_ROW_ID), code])
   )
 
   const records: RowRecord[] = []
@@ -47,8 +47,8 @@ export function planApplyPushResponse(
     const currentRecord = context.getRecord(table, row.id)
     if (!currentRecord || compareVersions(currentRecord, pushedRecord) !== 0) continue
 
-    const newerRow = newerRows.get(getKey(table, row.id))
-    const refusalCode = refusalCodes.get(getKey(table, row.id))
+    const newerRow = newerRows.get(getRowKey(table, row.id))
+    const refusalCode = refusalCodes.get(getRowKey(table, row.id))
     if (newerRow) winningRows.push(newerRow)
     else if (refusalCode) records.push({ ...pushedRecord, syncStatus: 'refused', refusalCode })
     else records.push(markRow(pushedRecord, 'synced'))
@@ -63,6 +63,6 @@ export function planRetryRefusedRows(context: SyncContext): RowRecord[] {
     .map((record) => markRow(record, 'pending'))
 }
 
-function getKey(table: TableName, id: string): string {
+function getRowKey(table: TableName, id: string): string {
   return `${table}/${id}`
 }

@@ -1,6 +1,6 @@
 import { profileSchema, type AccountProfile } from '../contract'
 import { PROFILE_ROW_ID } from '../library'
-import type { VocalRange } from '../notes'
+import { isSameRange, type VocalRange } from '../notes'
 import {
   compareVersions,
   createProfileRow,
@@ -34,11 +34,8 @@ export function findSignInQuestion(
 
   const phoneRange = context.library.getVocalRange()
   if (phoneRange === null || low === null || high === null) return null
-  const isSameRange =
-    phoneRange.low === low && phoneRange.high === high && phoneRange.falsettoHigh === falsettoHigh
-  return isSameRange
-    ? null
-    : { kind: 'range', phoneRange, accountRange: { low, high, falsettoHigh } }
+  const accountRange = { low, high, falsettoHigh }
+  return isSameRange(phoneRange, accountRange) ? null : { kind: 'range', phoneRange, accountRange }
 }
 
 /** Makes the chosen range win the next sync, whichever was saved later. */

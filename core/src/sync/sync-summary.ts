@@ -1,6 +1,6 @@
 export type SyncSummary = 'synced' | 'syncing' | 'pending' | 'refused' | 'notSynced'
 
-interface SyncFacts {
+interface SyncSummaryInput {
   pendingCount: number
   refusedCount: number
   isSyncing: boolean
@@ -14,7 +14,7 @@ export function summarizeSync({
   refusedCount,
   isSyncing,
   isUpToDate
-}: SyncFacts): SyncSummary {
+}: SyncSummaryInput): SyncSummary {
   if (pendingCount > 0) return 'pending'
   if (refusedCount > 0) return 'refused'
   if (isUpToDate) return 'synced'

@@ -26,7 +26,7 @@ test.each([
   expect(decidePremiumStatus(account, purchase, NOW)).toEqual({
     isPremium: true,
     premiumUntil: NEXT_MONTH,
-    lapseTimeMs: Date.parse(NEXT_MONTH),
+    expiryTimeMs: Date.parse(NEXT_MONTH),
     purchaseProblem: null
   })
 })

@@ -34,17 +34,17 @@ const DATE_WITHOUT_YEAR = /^(\d{1,2}[-/.月]\d{1,2}日?|\d{1,2}[- ][a-z]{3,}|[a-
  * `orders` can read in several ways is a problem.
  */
 export function parseCalendarDate(text: string, orders: readonly DateOrder[]): ParsedCell<number> {
-  const readings = getReadings(text, orders)
-  if (readings.length === 0) {
+  const candidates = listCandidateDates(text, orders)
+  if (candidates.length === 0) {
     return { problem: DATE_WITHOUT_YEAR.test(text) ? 'missingYear' : 'unreadable' }
   }
-  const dates = readings.filter((reading) => reading !== null)
+  const dates = candidates.filter((candidate) => candidate !== null)
   const date = dates[0]
   if (date === undefined) return { problem: 'nonexistentDate' }
   return dates.every((other) => other === date) ? { value: date } : { problem: 'ambiguousDate' }
 }
 
-function getReadings(text: string, orders: readonly DateOrder[]): (number | null)[] {
+function listCandidateDates(text: string, orders: readonly DateOrder[]): (number | null)[] {
   const yearFirst =
     YEAR_FIRST_DATE.exec(text.replace(ERA_YEAR, convertEraYear)) ?? YEAR_THEN_MONTH_NAME.exec(text)
   if (yearFirst) return [createDate(yearFirst, 'yearFirst')]

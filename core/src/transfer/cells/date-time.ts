@@ -3,7 +3,7 @@ import { parseCalendarDate, type DateOrder } from './calendar-date'
 import type { ParsedCell } from './cell'
 import { convertDayFraction, parseTimeOfDay, type TimeOfDay } from './time-of-day'
 
-export interface DateTime {
+interface DateTime {
   /** The calendar date, as the timestamp of its midnight in UTC. */
   dateMs: number
   time: TimeOfDay | null

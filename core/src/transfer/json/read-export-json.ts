@@ -15,7 +15,7 @@ import {
 /** Why a whole JSON file is refused. */
 export type ExportFailure = 'damagedJson' | 'foreignJson' | 'newerVersion' | 'tooLarge'
 
-export interface UncheckedExportItem {
+interface UncheckedExportItem {
   section: ExportSection
   /** 1-based, within the section. */
   itemNumber: number
@@ -37,7 +37,7 @@ export interface ExportFile {
   failure: ExportFailure | null
 }
 
-export type ExportItemResult =
+type ExportItemResult =
   { record: ImportRecord; problem: null } | { record: null; problem: ExportProblem }
 
 const envelopeSchema = z.looseObject({ format: z.literal(EXPORT_FORMAT) })

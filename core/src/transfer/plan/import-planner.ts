@@ -1,6 +1,6 @@
 import type { SongRef } from '../../contract'
 import { formatTimestamp, planSaveRange, type RowDraft } from '../../library'
-import type { VocalRange } from '../../notes'
+import { isSameRange, type VocalRange } from '../../notes'
 import { POSITION_GAP, getNextPosition } from '../../setlist'
 import type { ExportItem, ExportedRange } from '../json/export-schema'
 import { DuplicateFinder, addIfAbsent } from './duplicate-finder'
@@ -158,12 +158,4 @@ export class ImportPlanner {
   private getAppendedPosition(savedRows: readonly { position: number }[]): number {
     return getNextPosition(savedRows) + this.rowDrafts.length * POSITION_GAP
   }
-}
-
-function isSameRange(first: VocalRange, second: VocalRange): boolean {
-  return (
-    first.low === second.low &&
-    first.high === second.high &&
-    first.falsettoHigh === second.falsettoHigh
-  )
 }

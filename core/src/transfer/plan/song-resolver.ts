@@ -19,7 +19,7 @@ function deriveSongId(deriveId: DeriveId, identity: string): string {
   return deriveId(`customSong\n${identity}`)
 }
 
-/** Whether an import created `song` for want of a match, and the singer has not edited it. */
+/** Whether an import created `song` because nothing matched, and the singer has not edited it. */
 export function isUnmatchedImportedSong(song: CustomSong, deriveId: DeriveId): boolean {
   return song.originalLow === null && song.id === deriveSongId(deriveId, getSongIdentity(song))
 }

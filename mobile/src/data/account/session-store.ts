@@ -62,7 +62,7 @@ export async function openSessionStore({
     owner: null,
     status: 'signedOut'
   })
-  // The status in memory leads the stored one, so that a full disk cannot keep a session open.
+  // The status in memory changes before the stored one, so that a full disk cannot keep a session open.
   let { status } = stored.state.getState()
   let session: Session | null = null
   const state = createStore(deriveState)

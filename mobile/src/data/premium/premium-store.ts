@@ -16,7 +16,7 @@ import { startSubscriptionChecks } from './subscription-checks'
 import { verifyReceipt } from './verify-receipt'
 
 export type PurchaseOutcome = PurchaseResult['outcome'] | 'purchaseFailed'
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'restoreFailed'
+type RestoreOutcome = 'restored' | 'nothingToRestore' | 'restoreFailed'
 
 /** No method rejects: a failure is logged, and reported in the result. */
 export interface PremiumStore {
@@ -63,7 +63,7 @@ export async function openPremiumStore(
       state.setState({ isPurchasePending: false })
   }
 
-  /** Resolves to false if a receipt is due and the server gave no verdict. */
+  /** Resolves to false if a receipt is due and the server neither accepted nor refused it. */
   async function submitReceipt(): Promise<boolean> {
     const submitter = account.state.getState().signedInAccount
     const { purchase } = stored.state.getState()
@@ -130,9 +130,9 @@ export async function openPremiumStore(
         const subscription = await billing.restore()
         const isGuest = account.state.getState().signedInAccount === null
         const source = isGuest ? 'guestRestore' : 'statusCheck'
-        const isReceiptSettled = await saveAndSubmitPurchase(subscription, source)
+        const isReceiptSubmitted = await saveAndSubmitPurchase(subscription, source)
         if (!subscription) return 'nothingToRestore'
-        return isReceiptSettled || state.getState().isPremium ? 'restored' : 'restoreFailed'
+        return isReceiptSubmitted || state.getState().isPremium ? 'restored' : 'restoreFailed'
       } catch (error) {
         diagnostics.logError('premium.restore', error)
         return 'restoreFailed'

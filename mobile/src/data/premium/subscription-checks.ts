@@ -10,7 +10,7 @@ const MAX_TIMER_DELAY_MS = millisecondsInDay
 
 /**
  * Runs `checkSubscription` as a background task, and also when the account or the purchase changes
- * and when premium is due to lapse. It repeats while a receipt is unsent or a purchase is pending.
+ * and when premium is due to expire. It repeats while a receipt is unsent or a purchase is pending.
  */
 export function startSubscriptionChecks(
   services: DataServices,
@@ -19,23 +19,23 @@ export function startSubscriptionChecks(
   checkSubscription: () => Promise<boolean>
 ): Unsubscribe {
   const { clock } = services
-  let cancelLapseTimer: (() => void) | undefined
+  let cancelExpiryTimer: (() => void) | undefined
 
   const { restartTask, stopTask } = startBackgroundTask(services, async () => {
-    const isReceiptSettled = await checkSubscription()
-    return isReceiptSettled && !state.getState().isPurchasePending ? 'done' : 'retry'
+    const isReceiptSubmitted = await checkSubscription()
+    return isReceiptSubmitted && !state.getState().isPurchasePending ? 'done' : 'retry'
   })
 
-  function restartLapseTimer(): void {
-    cancelLapseTimer?.()
-    const { lapseTimeMs } = state.getState()
-    if (lapseTimeMs === null) return
-    const delayMs = Math.min(lapseTimeMs - clock.getNow().getTime(), MAX_TIMER_DELAY_MS)
-    cancelLapseTimer = clock.startTimer(delayMs, restartTask)
+  function restartExpiryTimer(): void {
+    cancelExpiryTimer?.()
+    const { expiryTimeMs } = state.getState()
+    if (expiryTimeMs === null) return
+    const delayMs = Math.min(expiryTimeMs - clock.getNow().getTime(), MAX_TIMER_DELAY_MS)
+    cancelExpiryTimer = clock.startTimer(delayMs, restartTask)
   }
 
   const removeStateListener = state.subscribe((current, previous) => {
-    restartLapseTimer()
+    restartExpiryTimer()
     const hasGainedPremium = current.isPremium && !previous.isPremium
     const hasBecomePending = current.isPurchasePending && !previous.isPurchasePending
     if (hasGainedPremium || hasBecomePending) restartTask()
@@ -45,11 +45,11 @@ export function startSubscriptionChecks(
       if (current?.id !== previous?.id || current?.premium !== previous?.premium) restartTask()
     }
   )
-  restartLapseTimer()
+  restartExpiryTimer()
 
   return () => {
     stopTask()
-    cancelLapseTimer?.()
+    cancelExpiryTimer?.()
     removeStateListener()
     removeAccountListener()
   }

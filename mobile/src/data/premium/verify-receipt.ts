@@ -12,7 +12,7 @@ interface VerificationReply {
   accountFields?: ReceiptResponse
 }
 
-/** Rejects if the server gave no verdict, so that the call is worth repeating. */
+/** Rejects only with an error that a retry can resolve. */
 export async function verifyReceipt(
   api: ApiClient,
   { store, receipt }: ReceiptRequest

@@ -14,7 +14,7 @@ export interface TransferProgress {
 
 /** Splits one long task into slices, and lets the event loop run between them. */
 export interface Slicer {
-  /** Waits for the event loop if the current slice is used up. Rejects once aborted. */
+  /** Waits for the event loop if the current slice has run for `SLICE_MS`. Rejects once aborted. */
   yieldIfDue(progress: TransferProgress): Promise<void>
   mapItems<Item, Result>(
     stage: TransferStage,
@@ -38,12 +38,12 @@ interface SlicerOptions {
 export function createSlicer(clock: Clock, { onProgress, signal }: SlicerOptions = {}): Slicer {
   let sliceStartTime = clock.getNow().getTime()
 
-  function isSliceOver(): boolean {
+  function isYieldDue(): boolean {
     return clock.getNow().getTime() - sliceStartTime >= SLICE_MS
   }
 
   async function yieldIfDue(progress: TransferProgress): Promise<void> {
-    if (!isSliceOver()) return
+    if (!isYieldDue()) return
     onProgress?.(progress)
     await new Promise<void>((resolve) => clock.startTimer(0, resolve))
     if (signal?.aborted) throw new Error(`Aborted during stage "${progress.stage}"`)
@@ -55,7 +55,7 @@ export function createSlicer(clock: Clock, { onProgress, signal }: SlicerOptions
     async mapItems(stage, items, mapItem) {
       const results = []
       for (const item of items) {
-        if (isSliceOver()) await yieldIfDue({ stage, fraction: results.length / items.length })
+        if (isYieldDue()) await yieldIfDue({ stage, fraction: results.length / items.length })
         results.push(mapItem(item))
       }
       return results
