@@ -1,22 +1,24 @@
-import { MAX_LENGTH, type ListEntry, type SongRef } from '../contract'
+import { MAX_LENGTH, type ListEntry, type SetlistItem, type SongRef } from '../contract'
 import { compareStrings, countCodePoints } from '../text'
 import { draftDeletion, type WriteContext } from './row-writes'
+import { getSessionDate } from './session-day'
+import { listSessionItems } from './session-items'
 import type { RowDraft } from './tables'
 
 /** Replaces a custom song with `target`. Its history follows `mergedInto`, so no performance is rewritten. */
 export function planMergeCustomSong(
-  { library }: WriteContext,
+  { library, now }: WriteContext,
   songId: string,
   target: SongRef
 ): RowDraft[] {
   const song = library.getRow('customSongs', songId)
   if (!song || song.deleted) return []
-  const entries = library
-    .listEntries()
-    .filter((entry) => [songId, target.id].includes(library.resolveSongRef(entry.songRef).id))
+  const hasEitherSong = ({ songRef }: { songRef: SongRef }): boolean =>
+    [songId, target.id].includes(library.resolveSongRef(songRef).id)
   return [
     draftDeletion('customSongs', { ...song, mergedInto: target }),
-    ...planMergeListEntries(entries)
+    ...planMergeListEntries(library.listEntries().filter(hasEitherSong)),
+    ...planMergeSetlistItems(listSessionItems(library, getSessionDate(now)).filter(hasEitherSong))
   ]
 }
 
@@ -25,7 +27,7 @@ export function planMergeCustomSong(
  * notes together are too long to store, the entries stay apart for the singer to edit.
  */
 export function planMergeListEntries(sameSongEntries: readonly ListEntry[]): RowDraft[] {
-  const entries = [...sameSongEntries].sort((first, second) => compareStrings(first.id, second.id))
+  const entries = sortById(sameSongEntries)
   const [keptEntry, ...duplicates] = entries
   const note = joinNotes(entries)
   if (!keptEntry || duplicates.length === 0 || countCodePoints(note) > MAX_LENGTH.note) return []
@@ -40,6 +42,24 @@ export function planMergeListEntries(sameSongEntries: readonly ListEntry[]): Row
     },
     ...duplicates.map((entry) => draftDeletion('listEntries', entry))
   ]
+}
+
+/** Merges one session's setlist items of one song into the one with the lowest id. */
+export function planMergeSetlistItems(sameSongItems: readonly SetlistItem[]): RowDraft[] {
+  const items = sortById(sameSongItems)
+  const [keptItem, ...duplicates] = items
+  if (!keptItem || duplicates.length === 0) return []
+
+  const { plannedKey, plannedOctave } = items.find((item) => item.plannedKey !== null) ?? keptItem
+  const sung = items.some((item) => item.sung)
+  return [
+    { table: 'setlistItems', row: { ...keptItem, plannedKey, plannedOctave, sung } },
+    ...duplicates.map((item) => draftDeletion('setlistItems', item))
+  ]
+}
+
+function sortById<Row extends { id: string }>(rows: readonly Row[]): Row[] {
+  return [...rows].sort((first, second) => compareStrings(first.id, second.id))
 }
 
 /** Skips a note that the result already contains, so that merging twice repeats nothing. */

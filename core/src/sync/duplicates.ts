@@ -2,6 +2,7 @@ import type { CustomSong, MoodTag, SetlistItem, SongRef } from '../contract'
 import {
   draftDeletion,
   planMergeListEntries,
+  planMergeSetlistItems,
   type LibraryRow,
   type RowDraft,
   type TableName
@@ -30,7 +31,7 @@ export function planMergeDuplicates(context: SyncContext): RowRecord[] {
     ...tags.map(draftTagMerge),
     ...songs.map(draftSongMerge),
     ...entries.map(planMergeListEntries),
-    ...items.map(draftSetlistItemMerge)
+    ...items.map(planMergeSetlistItems)
   ].flatMap((drafts) => planMergeStep(context, drafts))
 }
 
@@ -77,15 +78,5 @@ function draftSongMerge(songs: DuplicateGroup<CustomSong>): RowDraft[] {
   return [
     { table: 'customSongs', row: { ...keptSong, originalLow, originalHigh } },
     ...duplicates.map((song) => draftDeletion('customSongs', { ...song, mergedInto }))
-  ]
-}
-
-function draftSetlistItemMerge(items: DuplicateGroup<SetlistItem>): RowDraft[] {
-  const [keptItem, ...duplicates] = items
-  const { plannedKey, plannedOctave } = items.find((item) => item.plannedKey !== null) ?? keptItem
-  const sung = items.some((item) => item.sung)
-  return [
-    { table: 'setlistItems', row: { ...keptItem, plannedKey, plannedOctave, sung } },
-    ...duplicates.map((item) => draftDeletion('setlistItems', item))
   ]
 }
