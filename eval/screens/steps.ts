@@ -7,6 +7,7 @@ export const SEARCH_FIELD = '[role="searchbox"]'
 const HEADINGS = '[role="heading"]'
 const CHECKBOXES = '[role="checkbox"]'
 const RADIOS = '[role="radio"]'
+const BACK_BUTTON = '[aria-label="Back"]'
 const STATUS = '[role="status"]'
 const SHEET = '[role="dialog"]'
 
@@ -14,6 +15,7 @@ export const SCROLL_STEP = 'History: a frame while scrolling'
 
 /** Each letter narrows the results, in romaji and in Latin names alike. */
 const QUERY = 'bak'
+const CUSTOM_TITLE = 'Timed song'
 
 const findButton = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('button', { name, exact: true }).first()
@@ -56,6 +58,19 @@ async function timeLogging(timer: ScreenTimer): Promise<void> {
   await timer.timeTap('History: undo', findButton(page, 'Undo'), SONG_ROWS)
 }
 
+async function timeCustomSong(timer: ScreenTimer): Promise<void> {
+  const { page } = timer
+  await findTab(page, 'Log').click()
+  await timer.timeTap('Custom song: open', findButton(page, 'Add custom song'), HEADINGS)
+  await page.getByRole('textbox', { name: 'Title' }).fill(CUSTOM_TITLE)
+  await timer.timeTap('Custom song: add', findButton(page, 'Add song'), RADIOS)
+  await findButton(page, new RegExp(`^${CUSTOM_TITLE}`)).click()
+  await timer.timeTap('Custom song: open edit', findButton(page, 'Edit custom song'), HEADINGS)
+  await goBack(page)
+  await timer.timeTap('Custom song: open link', findButton(page, /^Link to/), HEADINGS)
+  for (let depth = 3; depth > 0; depth -= 1) await goBack(page)
+}
+
 async function timeLists(timer: ScreenTimer): Promise<void> {
   const { page } = timer
   await timer.timeTap('My List: open', findTab(page, 'My List'), SONG_ROWS)
@@ -90,17 +105,31 @@ async function timeProfile(timer: ScreenTimer): Promise<void> {
   await timer.timeTap('Quick setup: tick', page.getByRole('checkbox').nth(4), CHECKBOXES)
   await page.getByRole('checkbox').nth(4).click()
   await goBack(page)
+  for (const name of ['Record', 'Enter manually']) {
+    await findButton(page, 'Set again').click()
+    await timer.timeTap(`${name}: open`, findButton(page, name), BACK_BUTTON)
+    await goBack(page)
+  }
   await timer.timeTap('Premium: open', findButton(page, /^Premium/), HEADINGS)
   await findButton(page, 'Close').click()
-  await timer.timeTap('Import: open', findButton(page, /^Import/), HEADINGS)
-  await goBack(page)
+  for (const name of ['Sign in', 'Diagnostics', 'Import']) {
+    await timer.timeTap(`${name}: open`, findButton(page, new RegExp(`^${name}`)), HEADINGS)
+    await goBack(page)
+  }
   await timer.timeTap('Export: open', findButton(page, /^Export/), HEADINGS)
   await timer.timeTap('Export: save the file', findButton(page, 'Save file'), STATUS)
 }
 
 /** Starts on the Log tab with an empty search field. */
 export async function timeScreens(timer: ScreenTimer): Promise<void> {
-  for (const timeArea of [timeHistory, timeLogging, timeLists, timeDiscover, timeProfile]) {
+  for (const timeArea of [
+    timeHistory,
+    timeLogging,
+    timeCustomSong,
+    timeLists,
+    timeDiscover,
+    timeProfile
+  ]) {
     await timeArea(timer)
   }
 }
