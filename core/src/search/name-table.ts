@@ -31,23 +31,28 @@ function createColumn(): NameColumn {
   return { text: '', spaceFlags: new Uint8Array(), rowOffsets: [], recentScans: [] }
 }
 
+function growArray(array: Uint8Array, minLength: number): Uint8Array {
+  if (array.length >= minLength) return array
+  const grownArray = new Uint8Array(Math.max(minLength, 2 * array.length))
+  grownArray.set(array)
+  return grownArray
+}
+
 function appendRows(column: NameColumn, rows: string[]): void {
   const parts = `\t\n${rows.join('\n\t\n')}\n`.split(' ')
   const text = parts.join('')
   const baseOffset = column.text.length
 
-  const spaceFlags = new Uint8Array(baseOffset + text.length + 1)
-  spaceFlags.set(column.spaceFlags)
+  column.spaceFlags = growArray(column.spaceFlags, baseOffset + text.length + 1)
   let partEnd = baseOffset
   for (const part of parts) {
     partEnd += part.length
-    spaceFlags[partEnd] = 1
+    column.spaceFlags[partEnd] = 1
   }
 
   for (let offset = 0; offset !== -1; offset = text.indexOf('\t', offset + 1))
     column.rowOffsets.push(baseOffset + offset)
   column.text += text
-  column.spaceFlags = spaceFlags
   column.recentScans = []
 }
 

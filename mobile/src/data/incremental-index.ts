@@ -1,7 +1,7 @@
 import type { Song } from '@keyhako/core'
 
 /** Indexing this many songs takes a few milliseconds without a JIT. */
-const SONGS_PER_SLICE = 500
+const SONGS_PER_SLICE = 250
 
 /** An index that follows a list of songs. Songs added at the end of the list cause no rebuild. */
 export interface IncrementalIndex<Index> {

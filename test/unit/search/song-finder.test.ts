@@ -45,7 +45,9 @@ describe('an index', () => {
 describe('createIncrementalIndex', () => {
   test('indexes a long list over several slices', () => {
     const { indexNextSlice } = createIncrementalIndex(() => songs, createSongIndex, appendSongs)
-    expect(Array.from({ length: 4 }, indexNextSlice)).toEqual([true, true, true, false])
+    let sliceCount = 0
+    while (indexNextSlice()) sliceCount += 1
+    expect(sliceCount).toBe(5)
   })
 
   test('keeps its index when songs are added at the end', () => {
