@@ -6,6 +6,7 @@ import { openSuggestionStore, type SuggestionStore } from './discover/suggestion
 import { openAutoPickStore, type AutoPickStore } from './lists/auto-pick-store'
 import { openPremiumStore, type PremiumStore } from './premium/premium-store'
 import { openRangeOfferStore, type RangeOfferStore } from './progress/range-offer-store'
+import { PERSONAL_PREFIX } from './storage/local-storage'
 import { openImportStore, type ImportStore } from './transfer/import-store'
 
 export interface AppData extends BaseStores {
@@ -28,6 +29,8 @@ export async function openAppData(services: DataServices): Promise<AppData> {
     openRangeOfferStore(stores),
     openImportStore(stores)
   ])
+  const quarantinedCount = stores.storage.countQuarantined(PERSONAL_PREFIX)
+  if (quarantinedCount > 0) stores.diagnostics.logError('storage.quarantined', quarantinedCount)
   return { ...stores, account, premium, suggestions, autoPick, rangeOffers, imports }
 }
 

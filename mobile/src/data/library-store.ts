@@ -1,6 +1,5 @@
 import {
   Library,
-  ROW_SCHEMAS,
   planUndo,
   stampDraft,
   type RowChange,
@@ -11,7 +10,7 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { DataServices } from '../app/services'
 import type { LocalStorage } from './storage/local-storage'
-import { getRecordKey, openRecordStorage } from './storage/record-storage'
+import { getRecordKey, openRecordStorage, recordSchema } from './storage/record-storage'
 import { createSerialQueue } from './storage/serial-queue'
 
 export interface LibraryState {
@@ -72,9 +71,13 @@ export async function openLibraryStore(
       const context = { library: state.getState().library, now: clock.getNow(), createId }
       const stampContext = { ...context, now: writeTime ?? context.now }
       const changes = plan(context).map((draft) => stampDraft(stampContext, draft))
+      const records = changes.map(({ written }): RowRecord => ({
+        ...written,
+        syncStatus: 'pending'
+      }))
       // An invalid row would be quarantined at the next launch, so it must fail the save instead.
-      for (const { written } of changes) ROW_SCHEMAS[written.table].parse(written.row)
-      await commitRecords(changes.map(({ written }) => ({ ...written, syncStatus: 'pending' })))
+      for (const record of records) recordSchema.parse(record)
+      await commitRecords(records)
       return changes
     })
   }

@@ -77,6 +77,12 @@ test.each(['{"table":"perfor', '', 'null', '{"row":{}}'])(
   }
 )
 
+test('the number of quarantined values is logged', async () => {
+  damageStoredPerformance(phone, await savePerformance(phone, { songRef }), 'damaged')
+  const { entries } = (await launchPhone(phone.services)).diagnostics.state.getState()
+  expect(entries).toMatchObject([{ event: 'storage.quarantined', detail: '1' }])
+})
+
 test('data in a newer format is refused and left untouched', async () => {
   storage.values.set('format-version', '2').set('personal/rows/performances/1', 'a newer shape')
   const valuesBefore = new Map(storage.values)

@@ -17,13 +17,12 @@ const RECORDS_PER_PAGE = 32
 const [firstTableSchema, ...otherTableSchemas] = TABLE_NAMES.map((table) =>
   syncMarkSchema.extend({ table: z.literal(table), row: ROW_SCHEMAS[table] })
 )
-const recordSchema = z.discriminatedUnion('table', [
-  firstTableSchema!,
-  ...otherTableSchemas
-]) as z.ZodType<RowRecord>
-
 // Without a JIT, a compiled schema validates rows about seven times faster.
-const pageSchema = z.compile(z.object({ index: z.int(), records: z.array(recordSchema) }))
+export const recordSchema = z.compile(
+  z.discriminatedUnion('table', [firstTableSchema!, ...otherTableSchemas])
+) as z.ZodType<RowRecord>
+
+const pageSchema = z.object({ index: z.int(), records: z.array(recordSchema) })
 type Page = z.infer<typeof pageSchema>
 
 /**
