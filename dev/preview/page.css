@@ -43,6 +43,11 @@ body {
   background: #12100d;
 }
 
+/* A phone draws no outline on a text field, whose own border shows the focus. */
+:is(#app, [role='dialog']) :is(input, textarea) {
+  outline: none;
+}
+
 /* A covered screen keeps its layout, as on a phone. At zero height a list would mount all its rows. */
 #app [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -48,6 +48,8 @@ export function createBrowserServices(): BrowserServices {
     getRandomNumber: Math.random,
     microphone: browserMicrophone,
     tonePlayer: createBrowserTonePlayer(),
-    files: browserFiles
+    files: browserFiles,
+    // The preview has no back button.
+    overrideBackButton: () => () => {}
   }
 }

@@ -27,5 +27,5 @@ export function App({ services }: { services: Services }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.background }
+  root: { flex: 1, backgroundColor: colors.background }
 })

@@ -28,7 +28,7 @@ export function OpenedApp({ data }: { data: AppContextValue }): ReactElement {
             <FailureScreen cause="crash" onRetry={resetErrorBoundary} />
           )}
         >
-          <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+          <NavigationContainer theme={NAVIGATION_THEME}>
             <RootStack />
           </NavigationContainer>
           <ToastHost position="bottom" />

@@ -7,6 +7,8 @@ export interface Services extends DataServices {
   microphone: Microphone
   tonePlayer: TonePlayer
   files: Files
+  /** Android's back button calls `handler`, instead of navigating, until it is unsubscribed. */
+  overrideBackButton(handler: () => void): Unsubscribe
 }
 
 /** The services that the stores use. None of them renders, so the stores also run under Node. */

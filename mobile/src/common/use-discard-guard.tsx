@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native'
 import { useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { ConfirmSheet } from '../ui/ConfirmSheet'
 
 interface DiscardGuard {
@@ -18,6 +19,8 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
+    // A keyboard that is already open would cover the sheet.
+    Keyboard.dismiss()
     if (isLeavingAllowedRef.current) navigation.dispatch(data.action)
     else setBlockedAction(data.action)
   })

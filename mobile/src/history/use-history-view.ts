@@ -1,5 +1,6 @@
 import type { HistoryOrder } from '@keyhako/core'
 import { useCallback, useState } from 'react'
+import { useBackButton } from '../common/use-back-button'
 
 export interface HistoryView {
   segment: 'all' | 'signature'
@@ -27,5 +28,7 @@ export function useHistoryView(savedPerformanceId: string | undefined): [History
     (change) => setView((current) => ({ ...current, ...change, targetId: undefined })),
     []
   )
+  const closeSearch = useCallback(() => changeView({ query: null }), [changeView])
+  useBackButton(view.query !== null, closeSearch)
   return [view, changeView]
 }

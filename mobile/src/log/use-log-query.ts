@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useDeferredValue, useRef, useState } from 'react'
+import { useBackButton } from '../common/use-back-button'
 import { useAppData } from '../data/hooks'
 
 interface LogQuery {
@@ -16,18 +17,21 @@ export function useLogQuery(): LogQuery {
   const [fieldKey, setFieldKey] = useState(0)
   const countAtBlurRef = useRef(Infinity)
 
+  const clearQuery = useCallback(() => {
+    setQuery('')
+    setFieldKey((key) => key + 1)
+  }, [])
+  useBackButton(typedQuery !== '', clearQuery)
+
   useFocusEffect(
     useCallback(() => {
       const countPerformances = (): number =>
         libraryStore.state.getState().library.listPerformances().length
-      if (countPerformances() > countAtBlurRef.current) {
-        setQuery('')
-        setFieldKey((key) => key + 1)
-      }
+      if (countPerformances() > countAtBlurRef.current) clearQuery()
       return () => {
         countAtBlurRef.current = countPerformances()
       }
-    }, [libraryStore])
+    }, [libraryStore, clearQuery])
   )
   return { query: useDeferredValue(typedQuery).trim(), setQuery, fieldKey }
 }

@@ -4,6 +4,7 @@ import type { Services } from '../app/services'
 import { createAudioSession } from './audio/audio-session'
 import { createMicrophone } from './audio/microphone'
 import { createTonePlayer } from './audio/tone-player'
+import { overrideBackButton } from './back-button'
 import { systemClock } from './clock'
 import { createDevice } from './device'
 import { systemFiles } from './files'
@@ -24,6 +25,7 @@ export function createPhoneServices(): Omit<Services, 'apiBaseUrl' | 'billing'> 
     getRandomNumber: Math.random,
     microphone: createMicrophone(audioSession),
     tonePlayer: createTonePlayer(audioSession, systemClock),
-    files: systemFiles
+    files: systemFiles,
+    overrideBackButton
   }
 }

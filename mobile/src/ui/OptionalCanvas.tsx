@@ -3,20 +3,12 @@ import type { ReactElement, ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { StyleSheet, View } from 'react-native'
 
-interface OptionalCanvasProps {
-  /** For a drawing without animation, which then holds no graphics context between renders. */
-  isStatic?: boolean
-  children: ReactNode
-}
-
 /** A Skia drawing that fills its parent. Without a GPU surface it draws nothing, so show the figures as text too. */
-export function OptionalCanvas({ isStatic, children }: OptionalCanvasProps): ReactElement {
+export function OptionalCanvas({ children }: { children: ReactNode }): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       <ErrorBoundary fallback={null}>
-        <Canvas __destroyWebGLContextAfterRender={isStatic} style={CANVAS_STYLE}>
-          {children}
-        </Canvas>
+        <Canvas style={CANVAS_STYLE}>{children}</Canvas>
       </ErrorBoundary>
     </View>
   )

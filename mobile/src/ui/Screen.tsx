@@ -4,7 +4,7 @@ import { useCallback, useContext, useState, type ReactElement, type ReactNode } 
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Glow } from './Glow'
-import { setToastOffset } from './toast/toast'
+import { setToastOffsets } from './toast/toast'
 import { colors, spacing } from './tokens'
 
 interface ScreenProps {
@@ -20,10 +20,13 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const insets = useSafeAreaInsets()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
   const bottomInset = tabBarHeight === undefined ? Math.max(insets.bottom, spacing.sm) : 0
-  const [footerHeight, setFooterHeight] = useState(0)
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0)
 
-  const toastOffset = (tabBarHeight ?? bottomInset) + (footer ? footerHeight : spacing.md)
-  useFocusEffect(useCallback(() => setToastOffset(toastOffset), [toastOffset]))
+  const barHeight = tabBarHeight ?? bottomInset
+  const footerHeight = footer ? measuredFooterHeight : spacing.md
+  useFocusEffect(
+    useCallback(() => setToastOffsets({ barHeight, footerHeight }), [barHeight, footerHeight])
+  )
 
   return (
     <View style={[styles.screen, { paddingBottom: bottomInset }]}>
@@ -36,7 +39,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
         {footer && (
           <View
             style={styles.footer}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
           </View>

@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const dragGesture = usePanGesture({
     onUpdate: (event) => offset.set(Math.max(0, event.translationY)),
     onDeactivate: (event) => {
-      if (event.translationY > DISMISS_OFFSET) scheduleOnRN(onClose)
+      if (!event.canceled && event.translationY > DISMISS_OFFSET) scheduleOnRN(onClose)
       offset.set(withTiming(0, SLIDE_TIMING))
     }
   })
@@ -55,6 +55,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView
           behavior="padding"
+          // The keyboard covers the sheet's bottom inset.
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
         >
           <Pressable

@@ -1,10 +1,11 @@
-import { StyleSheet, type TextInputProps } from 'react-native'
+import { Platform, StyleSheet, type TextInputProps } from 'react-native'
 import { colors, radii, typography } from './tokens'
 
 export const SHARED_INPUT_PROPS = {
   keyboardAppearance: 'dark',
   placeholderTextColor: colors.textSecondary,
-  selectionColor: colors.accent,
+  // Android would draw an opaque highlight under the text, so it takes the colour from its theme.
+  selectionColor: Platform.select({ ios: colors.accent }),
   maxFontSizeMultiplier: 2
 } as const satisfies TextInputProps
 
@@ -17,15 +18,12 @@ export const inputStyles = StyleSheet.create({
     borderColor: colors.lineStrong,
     backgroundColor: colors.sunken
   },
-  // The frame's border shows focus, so the input draws no outline of its own.
   text: {
     flex: 1,
     minWidth: 0,
     color: colors.text,
     fontFamily: typography.body.fontFamily,
-    fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0
+    fontSize: typography.body.fontSize
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger }

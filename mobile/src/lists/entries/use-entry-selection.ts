@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react'
+import { useBackButton } from '../../common/use-back-button'
 
 export interface EntrySelection {
   /** Null while the list is not in selection mode. */
@@ -19,10 +20,13 @@ export function useEntrySelection(): EntrySelection {
       return ids
     })
   }, [])
+  const endSelection = useCallback(() => setSelectedIds(null), [])
+  useBackButton(selectedIds !== null, endSelection)
+
   return {
     selectedIds,
     selectEntries: (entryIds) => setSelectedIds(new Set(entryIds)),
     toggleEntry,
-    endSelection: () => setSelectedIds(null)
+    endSelection
   }
 }

@@ -16,7 +16,7 @@ export function ChartLine({ points, height }: ChartLineProps): ReactElement {
   const linePath = `M ${points.map(({ x, y }) => `${x} ${y}`).join(' L ')}`
   const areaPath = `${linePath} V ${height} H ${points[0]!.x} Z`
   return (
-    <OptionalCanvas isStatic>
+    <OptionalCanvas>
       <Path path={areaPath}>
         <LinearGradient start={vec(0, 0)} end={vec(0, height)} colors={FILL_COLORS} />
       </Path>

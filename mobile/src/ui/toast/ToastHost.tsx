@@ -1,31 +1,37 @@
-import { useEffect, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useEffect, useId, type ReactElement } from 'react'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
-import { spacing } from '../tokens'
-import { presentToast, useToastOffset } from './toast'
+import { addToastHost, presentToast, useToastContent } from './toast'
 import { ToastCard } from './ToastCard'
+import { ToastInsets } from './ToastInsets'
 
-/** The app has a host at the bottom. A sheet covers it, so each sheet has its own at the top. */
-export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement {
-  const insets = useSafeAreaInsets()
-  const bottomOffset = useToastOffset()
-  // A toast that is showing when its sheet closes moves to the host underneath.
-  useEffect(() => presentToast, [])
-
-  const offsetStyle =
-    position === 'top' ? { paddingTop: insets.top + spacing.md } : { paddingBottom: bottomOffset }
-  const config: ToastConfig = {
-    card: ({ props, isVisible, hide }) =>
-      isVisible && (
-        <View style={[styles.container, offsetStyle]}>
-          <ToastCard content={props} onHide={hide} />
-        </View>
-      )
-  }
-  return <Toast config={config} type="card" position={position} topOffset={0} bottomOffset={0} />
+const TOAST_CONFIG: ToastConfig = {
+  card: ({ props, position, isVisible, hide }) =>
+    isVisible && (
+      <ToastInsets position={position}>
+        <ToastCard content={props} onHide={hide} />
+      </ToastInsets>
+    )
 }
 
-const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch', paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' }
-})
+/** The app has a host at the bottom. A sheet covers it, so each sheet has its own at the top. */
+export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement | null {
+  const hostId = useId()
+  useEffect(() => addToastHost(hostId), [hostId])
+  const content = useToastContent(hostId)
+  useEffect(() => {
+    if (content) presentToast(content)
+  }, [content])
+
+  // Toast.show targets whichever <Toast> rendered last, so only one is mounted at a time.
+  if (!content) return null
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="card"
+      position={position}
+      topOffset={0}
+      bottomOffset={0}
+      avoidKeyboard={false}
+    />
+  )
+}
