@@ -1,3 +1,5 @@
+const { version: babelRuntimeVersion } = require('@babel/runtime/package.json')
+
 module.exports = (api) => {
   const apiUrl = api.cache.using(() => process.env.KEYHAKO_API_URL ?? '')
   // Metro selects the production environment for every release bundle, from Gradle and Xcode alike.
@@ -6,7 +8,8 @@ module.exports = (api) => {
   }
 
   return {
-    presets: ['module:@react-native/babel-preset'],
+    // Given the runtime's version, Babel imports each helper instead of copying it into every file.
+    presets: [['module:@react-native/babel-preset', { enableBabelRuntime: babelRuntimeVersion }]],
     plugins: [
       ['transform-inline-environment-variables', { include: ['KEYHAKO_API_URL'] }],
       // zod uses `export * as`, which the preset does not transform.

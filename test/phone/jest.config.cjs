@@ -17,14 +17,7 @@ const UNCOMPILED_PACKAGES = [
 const sharedOptions = {
   rootDir,
   roots: ['<rootDir>/test/phone'],
-  transform: {
-    'node_modules/(?!@?react-native/|react-native-get-random-values/).+\\.(m?js|jsx|tsx?)$':
-      '<rootDir>/test/phone/support/esbuild-transformer.cjs',
-    '\\.(m?js|jsx|tsx?)$': [
-      'babel-jest',
-      { configFile: path.join(rootDir, 'mobile/babel.config.js') }
-    ]
-  }
+  transform: { '\\.(m?js|jsx|tsx?)$': '<rootDir>/test/phone/support/jest-transformer.cjs' }
 }
 
 const createPlatformProject = (platform) => ({
@@ -40,6 +33,8 @@ const createPlatformProject = (platform) => ({
 })
 
 module.exports = {
+  // In one process the projects share the transformer's results.
+  maxWorkers: 1,
   testTimeout: 120_000,
   projects: [
     createPlatformProject('ios'),

@@ -4,11 +4,13 @@ import {
   createOutputDirectory,
   REPOSITORY_DIRECTORY,
   runExecutable,
+  runMobileScript,
   runReactNativeCli
 } from '../support/mobile-project'
 
 const PLATFORMS = ['ios', 'android']
 const API_URL = 'https://api.keyhako.test'
+const BUILD_SCRIPT_PATH = require.resolve('../support/build-release-bundles.cjs')
 const BUNDLE_TIMEOUT_MS = 600_000
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
@@ -25,28 +27,14 @@ const HERMESC_PATH = path.join(
 const testWithHermesc = process.platform === 'linux' && process.arch !== 'x64' ? test.skip : test
 const outputDirectory = createOutputDirectory()
 
-function buildReleaseBundle(platform: string, bundlePath: string, apiUrl?: string) {
-  // Gradle and Xcode also leave minification to hermesc.
-  const args = [
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.ts',
-    '--dev=false',
-    '--minify=false',
-    '--max-workers=1',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`
-  ]
-  return runReactNativeCli(args, { KEYHAKO_API_URL: apiUrl })
-}
-
 const getBundlePath = (platform: string) => path.join(outputDirectory, `${platform}.js`)
 
 beforeAll(
   () =>
-    Promise.all(
-      PLATFORMS.map((platform) => buildReleaseBundle(platform, getBundlePath(platform), API_URL))
-    ),
+    runMobileScript(BUILD_SCRIPT_PATH, [outputDirectory], {
+      NODE_ENV: 'production',
+      KEYHAKO_API_URL: API_URL
+    }),
   BUNDLE_TIMEOUT_MS
 )
 
@@ -85,9 +73,15 @@ describe.each(PLATFORMS)('the %s release bundle', (platform) => {
 test.each([undefined, 'http://api.keyhako.test'])(
   'a release bundle fails if KEYHAKO_API_URL is %s',
   async (apiUrl) => {
-    const bundlePath = path.join(outputDirectory, 'invalid.js')
+    const args = [
+      'bundle',
+      '--entry-file=index.ts',
+      '--dev=false',
+      '--max-workers=1',
+      `--bundle-output=${getBundlePath('invalid')}`
+    ]
 
-    await expect(buildReleaseBundle('android', bundlePath, apiUrl)).rejects.toThrow(
+    await expect(runReactNativeCli(args, { KEYHAKO_API_URL: apiUrl })).rejects.toThrow(
       'KEYHAKO_API_URL must be an https:// URL'
     )
   }

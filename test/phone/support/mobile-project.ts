@@ -11,11 +11,15 @@ const CLI_PATH = path.join(REPOSITORY_DIRECTORY, 'node_modules/react-native/cli.
 
 export const runExecutable = promisify(execFile)
 
-export function runReactNativeCli(args: string[], environment = {}) {
-  return runExecutable(process.execPath, [CLI_PATH, ...args], {
+export function runMobileScript(scriptPath: string, args: string[], environment = {}) {
+  return runExecutable(process.execPath, [...process.execArgv, scriptPath, ...args], {
     cwd: MOBILE_DIRECTORY,
     env: { ...process.env, NODE_ENV: undefined, JEST_WORKER_ID: undefined, ...environment }
   })
+}
+
+export function runReactNativeCli(args: string[], environment = {}) {
+  return runMobileScript(CLI_PATH, args, environment)
 }
 
 export function readMobileFile(relativePath: string) {
