@@ -43,6 +43,14 @@ body {
   background: #12100d;
 }
 
+/* As on a phone, an icon does not shrink, and no Japanese line starts with a small kana. */
+svg {
+  flex-shrink: 0;
+}
+body {
+  line-break: strict;
+}
+
 /* A phone draws no outline on a text field, whose own border shows the focus. */
 :is(#app, [role='dialog']) :is(input, textarea) {
   outline: none;

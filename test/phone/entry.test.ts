@@ -23,10 +23,12 @@ import { MOBILE_DIRECTORY } from './support/mobile-project'
 
 const WAIT_OPTIONS = { timeout: 60_000 }
 
-const consoleMocks = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')]
+const consoleError = jest.spyOn(console, 'error')
+const consoleWarn = jest.spyOn(console, 'warn')
 
 afterEach(() => {
-  for (const mock of consoleMocks) expect(mock).not.toHaveBeenCalled()
+  expect(consoleError).not.toHaveBeenCalled()
+  expect(consoleWarn).not.toHaveBeenCalled()
 })
 
 describe.each(['mobile/index.ts', 'dev/phone/index.ts'])('%s', (entryPath) => {
@@ -76,6 +78,7 @@ test('asks for an update if a newer release stored the data', async () => {
 // These share a file with the tests above, because loading the app takes longer than any test.
 describe('with demo data', () => {
   beforeAll(() => {
+    loadEntryPoint('mobile/index.ts')
     apiState.isOnline = true
     NativeModules.RNPermissions.request.mockResolvedValue('granted')
     NativeModules.KeyhakoBilling.state.offers = [
@@ -110,10 +113,11 @@ describe('with demo data', () => {
       'Add song',
       'Synthetic song',
       'Edit custom song',
+      'Back',
       'Link to a catalogue song'
     )
 
-    expect(await findElement(/^Choose the catalogue song/)).toBeOnTheScreen()
+    expect(await findElement(/^Choose the same song/)).toBeOnTheScreen()
   })
 
   test('opens the screens under History', async () => {
@@ -172,6 +176,23 @@ describe('with demo data', () => {
       .filter((name) => /(Screen|Sheet)$/.test(name))
 
     expect(expectedNames.filter((name) => !mountedComponentNames.has(name))).toEqual([])
+  })
+
+  test('a render error replaces only its own screen', async () => {
+    await findElement('Title or artist')
+    consoleError.mockImplementation(() => {})
+    const entryListMock = jest
+      .spyOn(require('../../mobile/src/lists/entries/EntryList'), 'EntryList')
+      .mockImplementation(() => {
+        throw new Error('Injected render error')
+      })
+    await pressElements(/^My List(,|$)/)
+    await findElement('Something went wrong')
+    entryListMock.mockRestore()
+    consoleError.mockClear()
+    await pressElements(/^Profile/, 'Diagnostics')
+
+    expect(await findElement(/app\.render/)).toBeOnTheScreen()
   })
 
   test('shows a toast above the keyboard', async () => {

@@ -29,6 +29,8 @@ const createPlatformProject = (platform) => ({
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
   setupFiles: ['<rootDir>/test/phone/support/mock-native-modules.ts'],
   testPathIgnorePatterns: ['<rootDir>/test/phone/build/'],
+  // A global is slow to look up in Jest's sandbox, and React uses these for every element.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   clearMocks: true
 })
 

@@ -17,6 +17,7 @@ import { LogScreen } from '../log/LogScreen'
 import { ProfileScreen } from '../profile/ProfileScreen'
 import { colors, spacing, typography } from '../ui/tokens'
 import type { TabParams } from './routes'
+import { ScreenErrorBoundary } from './ScreenErrorBoundary'
 
 const Tabs = createBottomTabNavigator<TabParams>()
 
@@ -35,6 +36,9 @@ export function HomeTabs(): ReactElement {
   useSessionEndNotice()
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => (
+        <ScreenErrorBoundary hasBackButton={false}>{children}</ScreenErrorBoundary>
+      )}
       screenOptions={({ route }) => {
         const Icon = TAB_ICONS[route.name]
         return {

@@ -23,6 +23,7 @@ import { ExportScreen } from '../transfer/ExportScreen'
 import { ImportScreen } from '../transfer/ImportScreen'
 import { HomeTabs } from './HomeTabs'
 import type { StackParams } from './routes'
+import { ScreenErrorBoundary } from './ScreenErrorBoundary'
 
 const Stack = createNativeStackNavigator<StackParams>()
 
@@ -33,7 +34,14 @@ export function RootStack(): ReactElement {
   )
   const animation = useReducedMotion() ? 'fade' : 'default'
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenLayout={({ route, children }) => (
+        <ScreenErrorBoundary hasBackButton={route.name !== 'Home' && route.name !== 'Onboarding'}>
+          {children}
+        </ScreenErrorBoundary>
+      )}
+      screenOptions={{ headerShown: false, animation }}
+    >
       {hasCompletedOnboarding ? (
         <Stack.Screen name="Home" component={HomeTabs} />
       ) : (

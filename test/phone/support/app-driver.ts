@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
 import { flushTasks } from './flush-tasks'
 
-const WAIT_OPTIONS = { timeout: 30_000, interval: 10 }
+const WAIT_OPTIONS = { timeout: 15_000 }
 const LAYOUT_EVENT = {
   persist() {},
   nativeEvent: { layout: { x: 0, y: 0, width: 350, height: 90 } }
