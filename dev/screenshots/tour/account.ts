@@ -1,5 +1,8 @@
+import { planSaveRange } from '@keyhako/core'
 import { randomUUID } from 'node:crypto'
+import { openAppData } from '../../../mobile/src/data/app-data'
 import { loadDemoData } from '../../demo/load-demo-data'
+import { createMemoryServices } from '../../memory-services'
 import type { Driver, Scenario } from './driver'
 
 export const account: Scenario = {
@@ -8,6 +11,7 @@ export const account: Scenario = {
   async runSteps(driver) {
     // The server limits the codes that one address can request.
     const address = `singer.${randomUUID().slice(0, 4)}@example.com`
+    await createAccount(driver, address)
     await visitSignIn(driver, address)
     await visitDiscover(driver)
     await visitProfile(driver, address)
@@ -16,6 +20,19 @@ export const account: Scenario = {
     await driver.waitForText(driver.t('discover.offline', { date: '' }))
     await driver.visitStop('popular-offline')
   }
+}
+
+/** Signs up from another phone with a different range, so that signing in has to ask. */
+async function createAccount({ api }: Driver, email: string): Promise<void> {
+  const phone = await openAppData(createMemoryServices({ apiBaseUrl: api.url }))
+  await phone.libraryStore.saveRows(() => planSaveRange({ low: 48, high: 67 }, 'manual'))
+  await phone.account.requestCode({ email })
+  const signIn = await phone.account.verifyCode({
+    email,
+    code: api.services.outbox.getLatestCode(email)
+  })
+  await phone.account.completeSignIn(signIn, {})
+  await phone.account.sync.syncNow()
 }
 
 async function visitSignIn(driver: Driver, address: string): Promise<void> {
@@ -32,6 +49,9 @@ async function visitSignIn(driver: Driver, address: string): Promise<void> {
   await tapControl(t('account.signIn.title'))
   await visitStop('sign-in-code')
   await fillField(t('account.code.label'), api.services.outbox.getLatestCode(address))
+  await waitForText(t('account.range.title'))
+  await visitStop('sign-in-range-sheet')
+  await tapControl(t('account.range.keepPhone'))
 }
 
 async function visitDiscover(driver: Driver): Promise<void> {

@@ -4,6 +4,7 @@ import { emptyStates } from './empty-states'
 import { firstLaunch } from './first-launch'
 import { logging } from './logging'
 import { longTexts } from './long-texts'
+import { newerFormat } from './newer-format'
 import { noSignal } from './no-signal'
 import { offers } from './offers'
 import { planning } from './planning'
@@ -21,5 +22,6 @@ export const SCENARIOS: readonly Scenario[] = [
   offers,
   account,
   transfer,
-  longTexts
+  longTexts,
+  newerFormat
 ]

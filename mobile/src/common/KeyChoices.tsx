@@ -10,7 +10,7 @@ interface KeyChoicesProps {
   onSelect(key: SongKey): void
 }
 
-/** One chip for each of a song's known keys, under its first name. Put them in a ChipGroup. */
+/** One chip for each of a song's known keys, under its first name. */
 export function KeyChoices({ choices, selectedKey, onSelect }: KeyChoicesProps): ReactElement[] {
   const { t } = useTranslation()
   const distinctChoices = choices.filter(

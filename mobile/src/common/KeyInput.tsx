@@ -16,7 +16,7 @@ import { useSong, useVocalRange } from '../data/hooks'
 import { describeKey, describeOctave } from '../i18n/key-text'
 import { Card } from '../ui/Card'
 import { Chip } from '../ui/Chip'
-import { ChipGroup } from '../ui/ChipGroup'
+import { ChipScroller } from '../ui/ChipScroller'
 import { Section } from '../ui/Section'
 import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
@@ -79,10 +79,10 @@ export function KeyInput({ label, songRef, songKey, onChange }: KeyInputProps): 
           style={styles.stepButton}
         />
       </Card>
-      <ChipGroup>
+      <ChipScroller>
         <KeyChoices choices={choices} selectedKey={songKey} onSelect={onChange} />
         <Chip label={t('key.octave')} onPress={picker.openSheet} />
-      </ChipGroup>
+      </ChipScroller>
       {picker.isOpen && (
         <KeyPickerSheet
           songKey={{ keyShift, octaveShift }}

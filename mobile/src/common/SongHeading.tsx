@@ -19,16 +19,21 @@ export function SongHeading({
   isLarge?: boolean
 }): ReactElement {
   const { title, artist } = useSongName(songRef)
+  const titleVariant = chooseTitleVariant(title, isLarge)
   const hasTile = !useIsStacked()
   return (
     <View style={styles.row}>
       {hasTile && <SongTile title={title} size={isLarge ? 64 : 52} />}
       <View style={styles.text}>
-        <Text variant={chooseTitleVariant(title, isLarge)} numberOfLines={isLarge ? undefined : 3}>
+        <Text variant={titleVariant} numberOfLines={isLarge ? undefined : 3}>
           {title}
         </Text>
         {artist !== '' && (
-          <Text color="textSecondary" numberOfLines={isLarge ? undefined : 1}>
+          <Text
+            variant={titleVariant === 'strong' ? 'caption' : 'body'}
+            color="textSecondary"
+            numberOfLines={isLarge ? undefined : 1}
+          >
             {artist}
           </Text>
         )}

@@ -12,5 +12,5 @@ export function ListCaption({ children }: { children: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: { marginBottom: spacing.sm }
+  caption: { marginTop: spacing.xs, marginBottom: spacing.sm }
 })

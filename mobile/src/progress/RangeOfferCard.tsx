@@ -46,7 +46,7 @@ export function RangeOfferCard({ offer }: { offer: RangeOffer }): ReactElement {
           { label: t('strip.you'), range: currentRange, color: 'voice' }
         ]}
       />
-      <Columns>
+      <Columns isStackedWhenNarrow>
         <Button
           label={t(offeredNote > currentNote ? 'progress.offer.raise' : 'progress.offer.lower', {
             note: formatNote(offeredNote)

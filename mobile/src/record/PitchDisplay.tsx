@@ -24,7 +24,7 @@ export function PitchDisplay({
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 1, gap: spacing.gutter },
+  display: { flexGrow: 1, marginTop: spacing.xs, gap: spacing.gutter },
   ring: { height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   trail: { flexGrow: 1, minHeight: 90 }
 })

@@ -18,7 +18,7 @@ export function Banner({ icon: Icon, message, action }: BannerProps): ReactEleme
   const isStacked = useIsStacked()
   return (
     <Card style={[styles.banner, isStacked ? styles.stacked : styles.row]}>
-      <View style={[styles.row, styles.notice]}>
+      <View style={[styles.row, !isStacked && styles.notice]}>
         <Icon size={18} color={colors.accent} />
         <Text variant="caption" style={styles.message}>
           {message}
@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
   banner: { minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   stacked: { gap: 0, paddingBottom: spacing.sm },
-  notice: { flexGrow: 1, flexShrink: 1 },
-  message: { flexShrink: 1, paddingVertical: spacing.xs }
+  notice: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.xs }
 })

@@ -38,7 +38,8 @@ export function Button({
   style
 }: ButtonProps): ReactElement {
   const { runAction, isRunning } = useExclusiveAction(onPress)
-  const isInNarrowColumn = useContext(IsNarrowColumnContext)
+  // A label that is short for `accessibilityLabel` needs its icon to make sense.
+  const isIconHidden = useContext(IsNarrowColumnContext) && accessibilityLabel === undefined
   const labelColor = LABEL_COLORS[variant]
   return (
     <Touchable
@@ -49,7 +50,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isRunning && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {!isRunning && !isInNarrowColumn && Icon && <Icon size={19} color={colors[labelColor]} />}
+      {!isRunning && !isIconHidden && Icon && <Icon size={19} color={colors[labelColor]} />}
       <Text variant="strong" color={labelColor} style={styles.label}>
         {label}
       </Text>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { spacing } from './tokens'
 
-/** One line of chips above a list. It scrolls sideways, through its parent's gutters. */
+/** One line of chips that scrolls through its parent's gutters, so that nothing under it moves. */
 export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
   return (
     <ScrollView

@@ -6,10 +6,16 @@ import { useIsNarrow, useIsStacked } from './use-window-fit'
 /** True in a column that is too narrow for a button's icon beside its label. */
 export const IsNarrowColumnContext = createContext(false)
 
+interface ColumnsProps {
+  /** Stacks the controls on a narrow phone too, as inside a card. */
+  isStackedWhenNarrow?: boolean
+  children: ReactNode
+}
+
 /** Lays controls side by side at equal widths. With large text it stacks them. */
-export function Columns({ children }: { children: ReactNode }): ReactElement {
+export function Columns({ isStackedWhenNarrow, children }: ColumnsProps): ReactElement {
   const isNarrow = useIsNarrow()
-  const isStacked = useIsStacked()
+  const isStacked = useIsStacked() || (isNarrow && isStackedWhenNarrow)
   if (isStacked) return <View style={styles.stack}>{children}</View>
   return (
     <IsNarrowColumnContext value={isNarrow}>

@@ -28,7 +28,7 @@ export function EmptyState({
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="textSecondary" style={styles.text}>
+        <Text color="textSecondary" style={styles.message}>
           {message}
         </Text>
       )}
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
   },
   iconTile: { padding: 18, borderRadius: radii.sheet, backgroundColor: colors.accentSoft },
   text: { maxWidth: '100%', textAlign: 'center' },
+  message: { width: '100%', maxWidth: 310, textAlign: 'center' },
   actions: { minWidth: 220, maxWidth: '100%', gap: spacing.md, marginTop: spacing.sm }
 })

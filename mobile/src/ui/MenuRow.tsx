@@ -30,7 +30,7 @@ export function MenuRow({
       <View style={[groupedRowStyles.label, !isStacked && styles.sideBySide]}>
         <Text
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={2}
+          numberOfLines={value === undefined || isStacked ? 2 : 1}
           style={!isStacked && groupedRowStyles.label}
         >
           {label}
@@ -48,5 +48,5 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  value: { maxWidth: '45%', textAlign: 'right' }
+  value: { maxWidth: '55%', textAlign: 'right' }
 })

@@ -66,7 +66,7 @@ export const discover = {
         "We're still confirming your Premium purchase. Try again in a few minutes."
     },
     consent: {
-      title: 'Share your songs with AI?',
+      title: 'Share songs with AI?',
       sent: 'Each refresh sends our AI provider your vocal range, your language, and the title, artist, rating and mood tags of up to {{limit}} songs you logged.',
       notSent: 'It never gets your memos, scores or sign-in details.',
       withdrawal: 'You can stop sharing at any time, at the bottom of AI picks.',

@@ -23,7 +23,7 @@ export const song = {
   songFalsetto_one: "The song's falsetto (dashed) goes {{count}} semitone past your top.",
   songFalsetto_other: "The song's falsetto (dashed) goes {{count}} semitones past your top.",
   machineHint: 'Choose the original key (原曲キー) on the machine first: its default can differ.',
-  hearEnds: 'Hear the lowest and top note',
+  hearEnds: 'Hear low and top notes',
   noSongRange: "We don't know this song's range, so there is no suggested key.",
   addSongRange: 'Add its range',
   noVocalRange: 'Set your range to see which key suits you.',

@@ -13,7 +13,7 @@ export const common: JapaneseStrings<typeof english> = {
   delete: '削除',
   undo: '元に戻す',
   undoSkipped: 'その後に変更された項目は、そのまま残しました。',
-  tryAgain: 'もう一度試す',
+  tryAgain: '再試行',
   clearSearch: '検索をクリア',
   stars_other: '星{{count}}つ',
   tooLong: '{{limit}}文字以内で入力してください。',

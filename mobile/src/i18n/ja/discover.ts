@@ -48,7 +48,7 @@ export const discover: JapaneseStrings<typeof english> = {
     noBasis: '記録するほど好みに近づきます',
     refresh: '更新 · 残り{{remaining}}回',
     loading: 'あなたに合う曲を選んでいます…',
-    emptyTitle: '次の一曲を見つけよう',
+    emptyTitle: '次の1曲を見つけましょう',
     emptyMessage: '得意な曲をもとに、AIが理由とキーを添えておすすめします。',
     guestMessage:
       '得意な曲をもとに、AIがおすすめします。ログインすると1日{{limit}}回まで無料で使えます。',

@@ -40,7 +40,7 @@ export const log: JapaneseStrings<typeof english> = {
     memo: 'メモ',
     memoPlaceholder: '次に歌うときのためのメモ',
     saved: '保存しました',
-    savedNewBest: '「{{title}}」の自己ベストを保存しました',
+    savedNewBest: '保存しました。\n「{{title}}」の自己ベストです',
     deleted: '記録を削除しました',
     delete: '記録を削除'
   }

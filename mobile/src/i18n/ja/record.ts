@@ -48,8 +48,7 @@ export const record: JapaneseStrings<typeof english> = {
   problems: {
     denied: {
       title: 'マイクがオフです',
-      message:
-        '設定で許可するか、手動で入力してください。マイクを使うのはこの画面だけで、音声は保存も送信もされません。'
+      message: '設定で許可するか、手動で入力してください。音声は保存も送信もされません。'
     },
     unavailable: {
       title: 'マイクが見つかりません',

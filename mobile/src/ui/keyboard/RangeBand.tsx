@@ -39,10 +39,10 @@ export function RangeBand({
   const hasRoomForLabel = bandWidth >= estimateTextWidth(label)
   const textColor = color === 'neutral' ? 'text' : 'onAccent'
 
-  const isRoomierOnLeft = fullBounds.left > 100 - fullBounds.right
+  const isRoomierOnLeft = chestBounds.left > 100 - chestBounds.right
   const outsideBounds = isRoomierOnLeft
-    ? { left: 0, right: fullBounds.left }
-    : { left: fullBounds.right, right: 100 }
+    ? { left: 0, right: chestBounds.left }
+    : { left: chestBounds.right, right: 100 }
   const outsideWidth = ((outsideBounds.right - outsideBounds.left) / 100) * stripWidth
   const outsideText = `${hasRoomForLabel ? '' : `${label} `}${lowName}–${highName}`
   const adjacentNoteName = isRoomierOnLeft ? lowName : highName

@@ -1,0 +1,11 @@
+import type { Scenario } from './driver'
+
+/** The failure screen, for data that a later release has written. */
+export const newerFormat: Scenario = {
+  name: 'newer-format',
+  preparePhone: ({ storage }) => storage.writeValues({ 'format-version': Number.MAX_SAFE_INTEGER }),
+  async runSteps({ t, visitStop, waitForText }) {
+    await waitForText(t('common.failure.newerFormatTitle'))
+    await visitStop('failure')
+  }
+}
