@@ -31,6 +31,7 @@ export function CustomSongFields({ form, children }: CustomSongFieldsProps): Rea
         <View key={field} onLayout={trackField(field)}>
           <TextField
             label={t(`song.custom.${field}`)}
+            autoFocus={field === 'title' && form.initialValues.title === ''}
             autoCapitalize="words"
             lengthLimit={MAX_LENGTH[field]}
             defaultValue={values[field]}

@@ -17,6 +17,7 @@ import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 import { Screen } from '../ui/Screen'
 import { StackHeader } from '../ui/StackHeader'
+import { showToast } from '../ui/toast/toast'
 import {
   BLANK_CUSTOM_SONG,
   sanitizeCustomSong,
@@ -60,6 +61,10 @@ export function EditCustomSongScreen({
   }
 
   async function deleteSong(): Promise<void> {
+    if (isReferenced || isBeingLogged) {
+      showToast({ tone: 'info', message: t('song.custom.inUse') })
+      return
+    }
     const plan: WritePlan = (context) => planDeleteRow(context, 'customSongs', songId)
     if (!(await saveRows(plan, t('song.custom.deleted')))) return
     allowLeaving()
@@ -70,14 +75,12 @@ export function EditCustomSongScreen({
     <Screen
       header={
         <StackHeader title={t('song.custom.editTitle')}>
-          {!isReferenced && !isBeingLogged && (
-            <IconButton
-              icon={Trash2}
-              color="danger"
-              label={t('song.custom.delete')}
-              onPress={deleteSong}
-            />
-          )}
+          <IconButton
+            icon={Trash2}
+            color="danger"
+            label={t('song.custom.delete')}
+            onPress={deleteSong}
+          />
         </StackHeader>
       }
       footer={<Button label={t('common.save')} onPress={form.submitForm} />}

@@ -4,8 +4,8 @@ export const progress = {
   emptyTitle: 'Nothing to show yet',
   emptyMessage: 'Log what you sing, with its score, and watch it climb here.',
   totals: {
-    performanceCount_one: 'performance',
-    performanceCount_other: 'performances',
+    performanceCount_one: 'time sung',
+    performanceCount_other: 'times sung',
     songCount_one: 'song',
     songCount_other: 'songs',
     signatureSongCount_one: 'signature',

@@ -50,6 +50,7 @@ export const song = {
     add: 'Add song',
     saved: 'Song saved',
     delete: 'Delete song',
+    inUse: "A song can't be deleted while your log, My List or a setlist uses it.",
     deleted: 'Song deleted'
   },
   link: {

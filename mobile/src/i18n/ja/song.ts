@@ -50,6 +50,7 @@ export const song: JapaneseStrings<typeof english> = {
     add: '登録する',
     saved: '曲を保存しました',
     delete: '曲を削除',
+    inUse: '記録・マイリスト・セトリで使っている曲は削除できません。',
     deleted: '曲を削除しました'
   },
   link: {
