@@ -11,7 +11,7 @@ export interface ServerProcess {
   stopServer(signal?: NodeJS.Signals): Promise<number | null>
 }
 
-export class ServerExitError extends Error {
+class ServerExitError extends Error {
   constructor(
     readonly exitCode: number | null,
     readonly output: string

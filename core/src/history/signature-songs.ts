@@ -5,7 +5,7 @@ import { sortByScore, type HistoryOrder } from './sort-performances'
 /** Every signature song has the top rating, so there is no order by rating. */
 export const SIGNATURE_ORDERS = ['date', 'score'] as const satisfies readonly HistoryOrder[]
 
-export function isSignatureSong(history: SongHistory): boolean {
+function isSignatureSong(history: SongHistory): boolean {
   return history.bestPerformance.rating === MAX_RATING
 }
 

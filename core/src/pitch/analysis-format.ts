@@ -1,6 +1,6 @@
 /** Every input rate is converted to this one, so that all later stages have fixed sizes. */
 export const ANALYSIS_RATE_HZ = 8000
-export const FRAMES_PER_SECOND = 50
+const FRAMES_PER_SECOND = 50
 export const FRAME_SAMPLE_COUNT = ANALYSIS_RATE_HZ / FRAMES_PER_SECOND
 
 export function convertSecondsToFrames(seconds: number): number {

@@ -1,6 +1,6 @@
 import type { VocalRange } from '../notes'
 
-export const MIN_RANGE_SEMITONES = 5
+const MIN_RANGE_SEMITONES = 5
 
 export type RangeProblem = 'reversed' | 'tooNarrow' | 'falsettoNotHigher'
 

@@ -1,5 +1,5 @@
 export { foldText } from './fold-text'
 export { stripMachineSuffix } from './machine-suffix'
 export { createSongSearch, searchSongs } from './search-songs'
-export { appendSongs, createSongIndex, type SearchableSong, type SongIndex } from './song-index'
+export { appendSongs, createSongIndex, type SearchableSong } from './song-index'
 export { appendTitles, createSongMatcher, createTitleIndex, matchSong } from './song-matcher'

@@ -10,7 +10,7 @@ export interface PersistedValue<Value> {
   eraseValue(): Promise<void>
 }
 
-export async function openPersistedValue<Value extends object>(
+async function openPersistedValue<Value extends object>(
   storage: LocalStorage,
   key: string,
   schema: z.ZodType<Value>,
