@@ -3,7 +3,7 @@ import { useContext, type ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { IsNarrowColumnContext } from './Columns'
 import { Text } from './Text'
-import { colors, radii, spacing, type ColorName } from './tokens'
+import { CONFINED_TEXT_MAX_SCALE, colors, radii, spacing, type ColorName } from './tokens'
 import { Touchable } from './Touchable'
 import { useExclusiveAction } from './use-exclusive-action'
 
@@ -51,7 +51,12 @@ export function Button({
     >
       {isRunning && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!isRunning && !isIconHidden && Icon && <Icon size={19} color={colors[labelColor]} />}
-      <Text variant="strong" color={labelColor} style={styles.label}>
+      <Text
+        variant="strong"
+        color={labelColor}
+        maxFontSizeMultiplier={variant === 'link' ? CONFINED_TEXT_MAX_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

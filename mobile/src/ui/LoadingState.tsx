@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: 56
   },
-  message: { textAlign: 'center' }
+  message: { paddingHorizontal: spacing.gutter, textAlign: 'center' }
 })

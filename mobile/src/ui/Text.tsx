@@ -20,12 +20,13 @@ const DEFAULT_MAX_SCALE = 2
 export function Text({
   variant = 'body',
   color = 'text',
+  maxFontSizeMultiplier = LARGE_TEXT_MAX_SCALES[variant] ?? DEFAULT_MAX_SCALE,
   style,
   ...props
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALES[variant] ?? DEFAULT_MAX_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles[variant], { color: colors[color] }, style]}
       {...props}
     />
