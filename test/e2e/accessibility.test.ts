@@ -15,7 +15,7 @@ async function listSeriousViolations(page) {
   const violations = await page.evaluate(async () => {
     const results = await globalThis.axe.run(
       { exclude: '#preview-tools' },
-      { resultTypes: ['violations'] }
+      { resultTypes: ['violations'], selectors: false, preload: false }
     )
     return results.violations
   })

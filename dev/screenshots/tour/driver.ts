@@ -36,7 +36,6 @@ export interface Driver extends Omit<DriverOptions, 'language'> {
   fillField(name: string, text: string, role?: Role): Promise<void>
   swipeRow(title: string): Promise<void>
   waitForText(text: string): Promise<void>
-  scrollToEnd(): Promise<void>
   closeSheet(): Promise<void>
   goBack(): Promise<void>
   goOffline(): Promise<void>
@@ -49,14 +48,12 @@ const COUNT_SUFFIX = / · \d+$/
 
 export function createDriver({ page, api, language, visitStop }: DriverOptions): Driver {
   const { t } = createI18n(language)
-  // Covered screens and inactive tabs stay in the page, hidden from assistive technology.
-  const activeElements = page.locator(
-    '[role="dialog"] *, body:not(:has([role="dialog"])) #app :not([aria-hidden="true"] *)'
-  )
+  // A sheet comes after the app in the document.
+  const topLayer = page.locator('#app, [role="dialog"]').last()
 
   function findControl(name: string, role: Role): Locator {
     const pattern = new RegExp(`^${escapePattern(name)}`)
-    return page.getByRole(role, { name: pattern }).and(activeElements).first()
+    return topLayer.getByRole(role, { name: pattern }).first()
   }
 
   const tapControl: Driver['tapControl'] = (name, role = 'button') =>
@@ -90,13 +87,7 @@ export function createDriver({ page, api, language, visitStop }: DriverOptions):
     swipeRow,
     openTab: (name) => tapControl(name.replace(COUNT_SUFFIX, ''), 'tab'),
     fillField: (name, text, role = 'textbox') => findControl(name, role).fill(text),
-    waitForText: (text) => page.getByText(text).and(activeElements).first().waitFor(),
-    scrollToEnd: () =>
-      activeElements.evaluateAll((elements) =>
-        elements
-          .filter((element) => getComputedStyle(element).overflowY === 'auto')
-          .forEach((element) => (element.scrollTop = element.scrollHeight))
-      ),
+    waitForText: (text) => topLayer.getByText(text).filter({ visible: true }).first().waitFor(),
     closeSheet: () => tapControl(t('common.close')),
     goBack: () => tapControl(t('common.back')),
     async goOffline() {

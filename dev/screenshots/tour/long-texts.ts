@@ -71,7 +71,7 @@ async function visitLists(driver: Driver): Promise<void> {
   await visitStop('history-swipe')
   await tapControl(t('common.edit'))
   await visitStop('long-edit-performance')
-  await driver.scrollToEnd()
+  await tapControl(t('log.form.memo'), 'textbox')
   await visitStop('long-edit-performance-end')
   await goBack()
   await openTab(t('history.segments.signature'))
