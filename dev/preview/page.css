@@ -62,6 +62,11 @@ body {
   visibility: hidden;
 }
 
+/* An inactive tab is only stacked behind the active one, where it would still take the focus. */
+#app [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 /* In a wide window the body is the phone. Its transform keeps sheets, which are fixed, inside it. */
 @media (min-width: 600px) {
   html {

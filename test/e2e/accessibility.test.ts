@@ -2,7 +2,7 @@ import axe from 'axe-core'
 import { expect, test } from 'vitest'
 import { SCENARIOS, createDriver } from '../../dev/screenshots/tour'
 import { saveRange } from '../shared/phone'
-import { expectText, expectVisible, findButton, findSongRow } from './support/actions'
+import { expectText, expectVisible, findButton, findSongRow, openTab } from './support/actions'
 import { setUpApp } from './support/app'
 
 const SERIOUS_IMPACTS = ['serious', 'critical']
@@ -36,6 +36,10 @@ test.for(SCENARIOS)('axe finds nothing serious in the $name scenario', async (sc
   await runSteps(createDriver({ page, api: app.api, language: 'en', visitStop }))
 })
 
+function hasFocus(control) {
+  return control.evaluate((element) => element.matches(':focus'))
+}
+
 /** Presses Tab until `control` has the focus, and expects the focus to change how it looks. */
 async function tabTo(control) {
   const page = control.page()
@@ -44,11 +48,14 @@ async function tabTo(control) {
   const clip = { x: x - 2, y: y - 2, width: width + 4, height: height + 4 }
   const unfocusedImage = await page.screenshot({ clip })
 
-  const isFocused = () => control.evaluate((element) => element.matches(':focus'))
-  for (let pressCount = 0; pressCount < MAX_TAB_PRESSES && !(await isFocused()); pressCount++) {
+  for (
+    let pressCount = 0;
+    pressCount < MAX_TAB_PRESSES && !(await hasFocus(control));
+    pressCount++
+  ) {
     await page.keyboard.press('Tab')
   }
-  expect(await isFocused(), `${control} has the focus`).toBe(true)
+  expect(await hasFocus(control), `${control} has the focus`).toBe(true)
   expect(unfocusedImage.equals(await page.screenshot({ clip })), `${control} looks unfocused`).toBe(
     false
   )
@@ -74,4 +81,13 @@ test('a song is logged by keyboard alone, with the focus visible', async () => {
   await expectText(page, '88.500')
   await expectVisible(page.getByRole('img', { name: '4 stars' }))
   await expectVisible(findButton(page, 'Key −2. Details of Lemon'))
+})
+
+test('an inactive tab cannot take the focus', async () => {
+  const page = await app.openApp()
+  await openTab(page, 'History')
+
+  const logSearchField = page.getByRole('searchbox', { includeHidden: true })
+  await logSearchField.focus()
+  expect(await hasFocus(logSearchField)).toBe(false)
 })
