@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useDeferredValue, useEffect, useEffectEvent, useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { ListCell } from './ListCell'
 import { spacing } from './tokens'
 
 interface ListProps<Item> extends FlashListProps<Item> {
@@ -37,6 +38,7 @@ export function List<Item>({
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       data={hasShrunk ? data.slice() : data}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

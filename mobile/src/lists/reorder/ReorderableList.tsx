@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSharedValue } from 'react-native-reanimated'
+import { ListCell } from '../../ui/ListCell'
 import { spacing } from '../../ui/tokens'
 import { createDragController, type RowDrag } from './drag-controller'
 import { DraggedRow } from './DraggedRow'
@@ -51,6 +52,7 @@ export function ReorderableList<Item extends { id: string; songRef: SongRef }>({
       <View style={styles.viewport}>
         <FlashList
           ref={listRef}
+          CellRendererComponent={ListCell}
           data={drag?.items ?? items}
           keyExtractor={(item) => item.id}
           renderItem={({ item, index }) => (
