@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
   test: {
+    // The tests often wait on Chromium or PostgreSQL, so they leave no core spare.
+    maxWorkers: '100%',
     projects: [
       {
         test: {

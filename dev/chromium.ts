@@ -8,6 +8,13 @@ const MACOS_PATHS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome'
 ]
 
+// Emulating a GPU and preloading the address bar's pages would cost about 2 CPU-seconds a window.
+const BASE_ARGUMENTS = [
+  '--disable-quic',
+  '--disable-gpu',
+  '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,SpareRendererForSitePerProcess,MediaRouter,OptimizationHints,Translate'
+]
+
 /** Returns CHROMIUM_PATH, or the first Chromium on PATH. */
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env
@@ -25,6 +32,6 @@ export function findChromium(): string {
 export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-quic', ...extraArguments]
+    args: [...BASE_ARGUMENTS, ...extraArguments]
   })
 }

@@ -38,7 +38,8 @@ export async function servePreview(
   const overrides = {
     logLevel: 'silent',
     build: { outDir: outputDirectory },
-    preview: { host: '127.0.0.1', port: 0 }
+    // The header stops Vite from compressing 10 MB of assets again for every page load.
+    preview: { host: '127.0.0.1', port: 0, headers: { 'Content-Encoding': 'identity' } }
   }
   const server = await preview(mergeConfig(createPreviewConfig(apiUrl), overrides))
   return { url: server.resolvedUrls!.local[0]!, stopServer: () => server.close() }

@@ -54,7 +54,7 @@ export async function captureScenario(
   return screenshots
 }
 
-export async function openScenario(
+async function openScenario(
   page: Page,
   { api, previewUrl }: CaptureEnvironment,
   { preparePhone, preparePage }: Scenario
