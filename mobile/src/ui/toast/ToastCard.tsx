@@ -46,6 +46,7 @@ export function ToastCard({
 
 const styles = StyleSheet.create({
   card: {
+    alignSelf: 'stretch',
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

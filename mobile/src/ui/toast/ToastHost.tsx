@@ -5,12 +5,7 @@ import { ToastCard } from './ToastCard'
 import { ToastInsets } from './ToastInsets'
 
 const TOAST_CONFIG: ToastConfig = {
-  card: ({ props, position, isVisible, hide }) =>
-    isVisible && (
-      <ToastInsets position={position}>
-        <ToastCard content={props} onHide={hide} />
-      </ToastInsets>
-    )
+  card: ({ props, isVisible, hide }) => isVisible && <ToastCard content={props} onHide={hide} />
 }
 
 /** The app has a host at the bottom. A sheet covers it, so each sheet has its own at the top. */
@@ -25,13 +20,15 @@ export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactEl
   // Toast.show targets whichever <Toast> rendered last, so only one is mounted at a time.
   if (!content) return null
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="card"
-      position={position}
-      topOffset={0}
-      bottomOffset={0}
-      avoidKeyboard={false}
-    />
+    <ToastInsets position={position}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="card"
+        position={position}
+        topOffset={0}
+        bottomOffset={0}
+        avoidKeyboard={false}
+      />
+    </ToastInsets>
   )
 }

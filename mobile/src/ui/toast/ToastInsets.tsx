@@ -21,9 +21,20 @@ export function ToastInsets({ position, children }: ToastInsetsProps): ReactElem
     position === 'top'
       ? { paddingTop: insets.top + spacing.md }
       : { paddingBottom: Math.max(barHeight, keyboardHeight) + footerHeight }
-  return <View style={[styles.container, insetStyle]}>{children}</View>
+  return (
+    <View style={[styles.container, insetStyle]}>
+      <View style={styles.clip}>{children}</View>
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch', paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' }
+  container: {
+    position: 'absolute',
+    inset: 0,
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none'
+  },
+  // Unclipped, a toast would slide in across the footer and take a tap that was meant for it.
+  clip: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' }
 })
