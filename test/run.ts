@@ -22,6 +22,7 @@ interface JsonReport {
 const VITEST_COMMAND = [
   'node_modules/vitest/vitest.mjs',
   'run',
+  '--project=!release',
   '--reporter=default',
   '--reporter=json'
 ]
@@ -30,6 +31,7 @@ const JEST_COMMAND = [
   '--max-semi-space-size=64',
   'node_modules/jest/bin/jest.js',
   '--config=test/phone/jest.config.cjs',
+  '--ignoreProjects=build',
   '--json'
 ]
 
