@@ -35,12 +35,10 @@ test('updating the indexes row by row gives the same result as rebuilding them',
       deleted: fc.boolean()
     })
     .map(createPerformanceRow)
-  const mergeRow = fc
-    .boolean()
-    .map((deleted) => ({
-      table: 'customSongs',
-      row: { id: 'c', deleted, mergedInto: deleted ? createSongRef('a') : null }
-    }))
+  const mergeRow = fc.boolean().map((deleted) => ({
+    table: 'customSongs',
+    row: { id: 'c', deleted, mergedInto: deleted ? createSongRef('a') : null }
+  }))
 
   fc.assert(
     fc.property(
