@@ -6,8 +6,7 @@ export type {
   HistoryCsvRow,
   ImportField,
   ImportProblem,
-  ImportProblemCode,
-  ImportedRow
+  ImportProblemCode
 } from './history/imported-row'
 export { assignColumnField, detectImportLayout, findColumnField } from './history/layout'
 export type { ImportColumn, ImportLayout, ImportOverrides } from './history/layout'
