@@ -1,8 +1,8 @@
 import type { CustomSong, SongRef } from '../contract'
 import { getSongIdentity } from '../text'
 import type { Library } from './library'
-import type { WriteContext } from './row-writes'
-import { formatTimestamp } from './session-day'
+import { draftDeletion, planDeleteRow, type WriteContext } from './row-writes'
+import { formatTimestamp, getSessionDate } from './session-day'
 import type { RowDraft } from './tables'
 
 export type CustomSongInput = Pick<
@@ -55,4 +55,20 @@ export function isSongReferenced(library: Library, songRef: SongRef): boolean {
     library.findListEntry(songRef) !== undefined ||
     library.listSetlistItems().some((item) => library.isSameSong(item.songRef, songRef))
   )
+}
+
+/** Also deletes the song's rows in past setlists. Writes nothing while any other row references it. */
+export function planDeleteCustomSong(context: WriteContext, songId: string): RowDraft[] {
+  const { library, now } = context
+  const songRef: SongRef = { kind: 'custom', id: songId }
+  const items = library
+    .listSetlistItems()
+    .filter((item) => library.isSameSong(item.songRef, songRef))
+  const isInTodaysSetlist = items.some((item) => item.sessionDate === getSessionDate(now))
+  if (isInTodaysSetlist || library.findSongHistory(songRef) || library.findListEntry(songRef))
+    return []
+  return [
+    ...planDeleteRow(context, 'customSongs', songId),
+    ...items.map((item) => draftDeletion('setlistItems', item))
+  ]
 }

@@ -1,7 +1,6 @@
 import {
   findCustomSongByName,
-  isSongReferenced,
-  planDeleteRow,
+  planDeleteCustomSong,
   planSaveCustomSong,
   type WritePlan
 } from '@keyhako/core'
@@ -33,7 +32,6 @@ export function EditCustomSongScreen({
   const { songId } = route.params
   const { t } = useTranslation()
   const library = useLibrary((current) => current)
-  const isReferenced = useLibrary(() => isSongReferenced(library, { kind: 'custom', id: songId }))
   const isBeingLogged = navigation.getState().routes.some(({ name }) => name === 'LogForm')
   const { saveRows } = useSave()
   // A song whose stored value was damaged has no row, and is named again here.
@@ -61,12 +59,11 @@ export function EditCustomSongScreen({
   }
 
   async function deleteSong(): Promise<void> {
-    if (isReferenced || isBeingLogged) {
-      showToast({ tone: 'info', message: t('song.custom.inUse') })
-      return
-    }
-    const plan: WritePlan = (context) => planDeleteRow(context, 'customSongs', songId)
-    if (!(await saveRows(plan, t('song.custom.deleted')))) return
+    const plan: WritePlan = (context) =>
+      isBeingLogged ? [] : planDeleteCustomSong(context, songId)
+    const changes = await saveRows(plan, t('song.custom.deleted'))
+    if (changes === null || !navigation.isFocused()) return
+    if (changes.length === 0) return showToast({ tone: 'info', message: t('song.custom.inUse') })
     allowLeaving()
     navigation.popTo('Home')
   }

@@ -4,6 +4,7 @@ import {
   planAddCustomSong,
   planAddListEntry,
   planAddSetlistItems,
+  planDeleteCustomSong,
   planDeleteRow,
   planEditListEntry,
   planMergeCustomSong,
@@ -124,6 +125,24 @@ describe('adding a custom song again', () => {
   test('with another range is a conflict', async () => {
     await saveRows((context) => planAddCustomSong(context, rangedInput))
     expect(hasRangeConflict(phone.getLibrary(), { ...rangedInput, originalHigh: 72 })).toBe(true)
+  })
+})
+
+describe('deleting a custom song that is in a setlist', () => {
+  async function deleteSongAfter(delayMs) {
+    const { customRef } = await saveCustomSong()
+    await saveRows((context) => planAddSetlistItems(context, [{ songRef: customRef }]))
+    phone.services.clock.advanceTime(delayMs)
+    const changes = await saveRows((context) => planDeleteCustomSong(context, customRef.id))
+    return changes.map(({ written }) => written.table)
+  }
+
+  test("writes nothing while that setlist is today's", async () => {
+    expect(await deleteSongAfter(0)).toEqual([])
+  })
+
+  test('deletes its row with it once that session is past', async () => {
+    expect(await deleteSongAfter(2 * DAY_MS)).toEqual(['customSongs', 'setlistItems'])
   })
 })
 
