@@ -4,7 +4,7 @@ import { openAppData } from '../../mobile/src/data/app-data'
 import { createMemoryServices } from '../memory-services'
 import { copyStorageToBrowser, createPhonePage } from '../preview/browser-phone'
 import type { TemporaryServer } from '../server/temporary-server'
-import { createDriver, type Scenario } from './tour'
+import { createDriver, type Scenario } from './scenarios'
 
 export interface CaptureEnvironment {
   browser: Browser
@@ -28,7 +28,7 @@ interface Screenshot {
 const ANIMATION_MS = 350
 const HIDE_PREVIEW_TOOLS_CSS = '#preview-tools { display: none !important }'
 
-/** Runs `scenario`, and returns a screenshot of each of its stops. */
+/** Runs `scenario`, and returns a screenshot of each screen that it inspects. */
 export async function captureScenario(
   environment: CaptureEnvironment,
   scenario: Scenario,
@@ -40,14 +40,14 @@ export async function captureScenario(
   const session = await page.context().newCDPSession(page)
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets })
 
-  async function visitStop(name: string): Promise<void> {
+  async function inspectScreen(name: string): Promise<void> {
     await page.waitForTimeout(ANIMATION_MS)
     screenshots.push({ name, png: await page.screenshot({ style: HIDE_PREVIEW_TOOLS_CSS }) })
   }
 
   try {
     await openScenario(page, environment, scenario)
-    await scenario.runSteps(createDriver({ page, api: environment.api, language, visitStop }))
+    await scenario.runSteps(createDriver({ page, api: environment.api, language, inspectScreen }))
   } finally {
     await page.context().close()
   }

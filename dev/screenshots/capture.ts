@@ -1,4 +1,4 @@
-// Writes the README's pictures to docs/screenshots/. With --all, writes every stop of the tour,
+// Writes the README's pictures to docs/screenshots/. With --all, writes every screen,
 // at two sizes in both languages, to .cache/screenshots/.
 import type { Language } from '@keyhako/core'
 import { mkdir, rm, writeFile } from 'node:fs/promises'
@@ -11,19 +11,19 @@ import { buildPreview, servePreview } from '../preview/built-preview'
 import { startTemporaryServer } from '../server/temporary-server'
 import { captureScenario, type CaptureEnvironment, type PhoneScreen } from './capture-scenario'
 import { composePhones } from './compose-phones'
-import { SCENARIOS, type Scenario } from './tour'
-import { account } from './tour/account'
-import { firstLaunch } from './tour/first-launch'
-import { logging } from './tour/logging'
-import { planning } from './tour/planning'
-import { transfer } from './tour/transfer'
+import { SCENARIOS, type Scenario } from './scenarios'
+import { account } from './scenarios/account'
+import { firstLaunch } from './scenarios/first-launch'
+import { logging } from './scenarios/logging'
+import { planning } from './scenarios/planning'
+import { transfer } from './scenarios/transfer'
 
 const README_DIRECTORY = fileURLToPath(new URL('../../docs/screenshots', import.meta.url))
-const TOUR_DIRECTORY = fileURLToPath(new URL('../../.cache/screenshots', import.meta.url))
+const REVIEW_DIRECTORY = fileURLToPath(new URL('../../.cache/screenshots', import.meta.url))
 
 const LANGUAGES: Language[] = ['en', 'ja']
 const README_SCREEN: PhoneScreen = { width: 390, height: 844, insets: { top: 36, bottom: 14 } }
-const TOUR_SCREENS: PhoneScreen[] = [
+const REVIEW_SCREENS: PhoneScreen[] = [
   { width: 320, height: 640, insets: { top: 20, bottom: 0 } },
   { width: 430, height: 932, insets: { top: 59, bottom: 34 } }
 ]
@@ -46,8 +46,8 @@ async function captureReadmePictures(environment: CaptureEnvironment): Promise<v
   const screenshots = new Map<string, Buffer>()
   for (const language of LANGUAGES) {
     for (const scenario of README_SCENARIOS[language]) {
-      const stops = await captureScenario(environment, scenario, language, README_SCREEN)
-      for (const { name, png } of stops) screenshots.set(`${language}/${name}`, png)
+      const captures = await captureScenario(environment, scenario, language, README_SCREEN)
+      for (const { name, png } of captures) screenshots.set(`${language}/${name}`, png)
     }
   }
   for (const [fileName, stopNames] of Object.entries(README_PICTURES)) {
@@ -60,9 +60,12 @@ async function captureReadmePictures(environment: CaptureEnvironment): Promise<v
   console.log(`Wrote ${README_DIRECTORY}`)
 }
 
-async function captureTour(environment: CaptureEnvironment, language: Language): Promise<void> {
-  for (const screen of TOUR_SCREENS) {
-    const outputDirectory = join(TOUR_DIRECTORY, `${language}-${screen.width}`)
+async function captureAllScreens(
+  environment: CaptureEnvironment,
+  language: Language
+): Promise<void> {
+  for (const screen of REVIEW_SCREENS) {
+    const outputDirectory = join(REVIEW_DIRECTORY, `${language}-${screen.width}`)
     await rm(outputDirectory, { recursive: true, force: true })
     let stopCount = 0
     for (const scenario of SCENARIOS) {
@@ -84,7 +87,7 @@ await runCommand(async () => {
   const environment = { browser, api, previewUrl: preview.url }
   try {
     if (values.all)
-      await Promise.all(LANGUAGES.map((language) => captureTour(environment, language)))
+      await Promise.all(LANGUAGES.map((language) => captureAllScreens(environment, language)))
     else await captureReadmePictures(environment)
   } finally {
     await browser.close()

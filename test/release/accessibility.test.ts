@@ -1,6 +1,6 @@
 import axe from 'axe-core'
 import { expect, test } from 'vitest'
-import { SCENARIOS, createDriver } from '../../dev/screenshots/tour'
+import { SCENARIOS, createDriver } from '../../dev/screenshots/scenarios'
 import { setUpApp } from '../e2e/support/app'
 
 const SERIOUS_IMPACTS = ['serious', 'critical']
@@ -27,8 +27,8 @@ test.for(SCENARIOS)('axe finds nothing serious in the $name scenario', async (sc
     ? app.openApp({ prepare, beforeLoad })
     : app.openFreshApp({ beforeLoad }))
 
-  async function visitStop(name) {
+  async function inspectScreen(name) {
     expect.soft(await listSeriousViolations(page), name).toEqual([])
   }
-  await runSteps(createDriver({ page, api: app.api, language: 'en', visitStop }))
+  await runSteps(createDriver({ page, api: app.api, language: 'en', inspectScreen }))
 })

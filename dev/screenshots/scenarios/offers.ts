@@ -31,13 +31,13 @@ export const offers: Scenario = {
       planUnsungItem(context, findSong(UNSUNG_TITLE))
     ])
   },
-  async runSteps({ t, visitStop, tapControl, openTab }) {
+  async runSteps({ t, inspectScreen, tapControl, openTab }) {
     await openTab(t('common.tabs.MyList'))
     await openTab(t('lists.segments.setlist', { total: 0 }))
-    await visitStop('carry-over-offer')
+    await inspectScreen('carry-over-offer')
     await openTab(t('common.tabs.History'))
     await tapControl(t('progress.titleWithOffer'))
-    await visitStop('range-offer')
+    await inspectScreen('range-offer')
   }
 }
 

@@ -3,37 +3,37 @@ import type { Scenario } from './driver'
 export const emptyStates: Scenario = {
   name: 'empty-states',
   async runSteps(driver) {
-    const { t, visitStop, tapControl, openTab, waitForText, goBack } = driver
+    const { t, inspectScreen, tapControl, openTab, waitForText, goBack } = driver
     await tapControl(t('range.onboarding.skip'))
     await waitForText(t('log.emptyTitle'))
-    await visitStop('log-empty')
+    await inspectScreen('log-empty')
     await driver.fillField(t('common.search.placeholder'), 'Lemon', 'searchbox')
     await driver.openSongDetail('Lemon')
-    await visitStop('song-detail-no-range')
+    await inspectScreen('song-detail-no-range')
     await tapControl(t('range.setup.title'))
-    await visitStop('range-setup-sheet')
+    await inspectScreen('range-setup-sheet')
     await driver.closeSheet()
     await goBack()
 
     await openTab(t('common.tabs.History'))
-    await visitStop('history-empty')
+    await inspectScreen('history-empty')
     await tapControl(t('history.moods.title'))
-    await visitStop('mood-lists-empty')
+    await inspectScreen('mood-lists-empty')
     await goBack()
 
     await openTab(t('common.tabs.Profile'))
-    await visitStop('profile-guest')
+    await inspectScreen('profile-guest')
     await openTab(t('common.tabs.Discover'))
     await openTab(t('discover.segments.fits'))
-    await visitStop('fits-you-no-range')
+    await inspectScreen('fits-you-no-range')
     await openTab(t('discover.segments.ai'))
-    await visitStop('ai-picks-guest')
+    await inspectScreen('ai-picks-guest')
 
     await openTab(t('common.tabs.MyList'))
-    await visitStop('my-list-empty')
+    await inspectScreen('my-list-empty')
     await openTab(t('lists.segments.setlist', { total: 0 }))
     await tapControl(t('lists.pick.title'))
     await waitForText(t('lists.pick.refusal.noSongs'))
-    await visitStop('setlist-empty')
+    await inspectScreen('setlist-empty')
   }
 }

@@ -5,13 +5,13 @@ export const logging: Scenario = {
   name: 'logging',
   preparePhone: loadDemoData,
   async runSteps(driver) {
-    const { t, visitStop, tapControl, waitForText } = driver
+    const { t, inspectScreen, tapControl, waitForText } = driver
     await waitForText(t('log.singAgain'))
-    await visitStop('log')
+    await inspectScreen('log')
     await driver.openSongDetail('Lemon')
-    await visitStop('song-detail')
+    await inspectScreen('song-detail')
     await driver.page.getByText(t('song.performances')).scrollIntoViewIfNeeded()
-    await visitStop('song-progress')
+    await inspectScreen('song-progress')
     await tapControl(t('song.logSong'))
     await visitLogForm(driver)
     await visitHistory(driver)
@@ -19,11 +19,11 @@ export const logging: Scenario = {
 }
 
 async function visitLogForm(driver: Driver): Promise<void> {
-  const { t, visitStop, tapControl, fillField, waitForText, closeSheet } = driver
+  const { t, inspectScreen, tapControl, fillField, waitForText, closeSheet } = driver
   await fillField(t('log.form.score'), '120')
   await tapControl(t('common.save'))
   await waitForText(t('log.form.ratingRequired'))
-  await visitStop('log-form-errors')
+  await inspectScreen('log-form-errors')
 
   await fillField(t('log.form.score'), '94.118')
   await tapControl(t('common.stars', { count: 5 }), 'radio')
@@ -36,35 +36,35 @@ async function visitLogForm(driver: Driver): Promise<void> {
   }
   for (const [stopName, buttonName] of Object.entries(sheetButtons)) {
     await tapControl(buttonName)
-    await visitStop(stopName)
+    await inspectScreen(stopName)
     await closeSheet()
   }
-  await visitStop('log-form')
+  await inspectScreen('log-form')
   await tapControl(t('common.save'))
 }
 
 async function visitHistory(driver: Driver): Promise<void> {
-  const { t, visitStop, tapControl, openTab, waitForText, goBack } = driver
+  const { t, inspectScreen, tapControl, openTab, waitForText, goBack } = driver
   await waitForText(t('history.today'))
-  await visitStop('history-saved')
+  await inspectScreen('history-saved')
   await tapControl(t('common.undo'))
   await tapControl(t('history.sortLabel', { order: '' }))
-  await visitStop('history-sort-sheet')
+  await inspectScreen('history-sort-sheet')
   await tapControl(t('history.orders.score'), 'radio')
   await openTab(t('history.segments.signature'))
-  await visitStop('signature-songs')
+  await inspectScreen('signature-songs')
   await tapControl(t('history.search'))
   await driver.fillField(t('history.searchPlaceholder'), 'zzz', 'searchbox')
   await waitForText(t('history.noMatches.title'))
-  await visitStop('history-no-matches')
+  await inspectScreen('history-no-matches')
 
   await tapControl(t('history.moods.title'))
-  await visitStop('mood-lists')
+  await inspectScreen('mood-lists')
   await tapControl(t('history.moods.rename'))
   await driver.fillField(t('history.moods.name'), 'closer')
-  await visitStop('mood-rename-sheet')
+  await inspectScreen('mood-rename-sheet')
   await driver.closeSheet()
   await goBack()
   await tapControl(t('progress.title'))
-  await visitStop('progress')
+  await inspectScreen('progress')
 }

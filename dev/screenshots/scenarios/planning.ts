@@ -13,46 +13,46 @@ export const planning: Scenario = {
 }
 
 async function visitMyList(driver: Driver): Promise<void> {
-  const { t, visitStop, tapControl, closeSheet } = driver
+  const { t, inspectScreen, tapControl, closeSheet } = driver
   await driver.openTab(t('common.tabs.MyList'))
-  await visitStop('my-list')
+  await inspectScreen('my-list')
   await tapControl('Pretender')
-  await visitStop('entry-sheet')
+  await inspectScreen('entry-sheet')
   await closeSheet()
   await tapControl(t('lists.move.handle', { title: 'Pretender' }))
-  await visitStop('move-sheet')
+  await inspectScreen('move-sheet')
   await closeSheet()
   await tapControl(t('lists.entries.addSongs'))
-  await visitStop('add-to-my-list')
+  await inspectScreen('add-to-my-list')
   await driver.goBack()
   await tapControl(t('lists.selection.start'))
   await tapControl('Pretender', 'checkbox')
-  await visitStop('my-list-selection')
+  await inspectScreen('my-list-selection')
 }
 
 async function visitSetlist(driver: Driver): Promise<void> {
-  const { t, visitStop, tapControl, waitForText } = driver
+  const { t, inspectScreen, tapControl, waitForText } = driver
   await driver.openTab(t('lists.segments.setlist', { total: 0 }))
   await tapControl(t('lists.setlist.markSung', { title: 'Lemon' }), 'checkbox')
   await driver.goBack()
-  await visitStop('setlist')
+  await inspectScreen('setlist')
   await tapControl('Pretender')
-  await visitStop('setlist-item-sheet')
+  await inspectScreen('setlist-item-sheet')
   await driver.closeSheet()
   await tapControl(t('lists.pick.title'))
   await waitForText(t('lists.pick.another'))
-  await visitStop('auto-pick')
+  await inspectScreen('auto-pick')
 }
 
-async function visitPaywall({ t, visitStop, tapControl, waitForText }: Driver): Promise<void> {
+async function visitPaywall({ t, inspectScreen, tapControl, waitForText }: Driver): Promise<void> {
   const limit = FREE_LIMITS.autoPicksPerSession
   for (let remaining = limit - 1; remaining >= 0; remaining--) {
     await waitForText(t('lists.pick.picksLeft', { remaining, limit }))
     await tapControl(t('lists.pick.another'))
   }
   await waitForText(t('premium.startTrial'))
-  await visitStop('paywall-limit-reached')
+  await inspectScreen('paywall-limit-reached')
   await tapControl(t('premium.startTrial'))
   await waitForText(t('premium.status.active'))
-  await visitStop('premium')
+  await inspectScreen('premium')
 }

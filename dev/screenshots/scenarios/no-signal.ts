@@ -4,20 +4,20 @@ import { API_URL_PATTERN, type Scenario } from './driver'
 export const noSignal: Scenario = {
   name: 'no-signal',
   preparePage: (page) => page.route(API_URL_PATTERN, () => {}),
-  async runSteps({ page, t, visitStop, tapControl, openTab, waitForText, goBack, goOffline }) {
+  async runSteps({ page, t, inspectScreen, tapControl, openTab, waitForText, goBack, goOffline }) {
     await tapControl(t('range.setup.quick'))
-    await visitStop('quick-setup-loading')
+    await inspectScreen('quick-setup-loading')
     await goOffline()
     await page.reload()
     await tapControl(t('range.setup.quick'))
     await waitForText(t('range.quick.offlineTitle'))
-    await visitStop('quick-setup-offline')
+    await inspectScreen('quick-setup-offline')
     await goBack()
     await tapControl(t('range.onboarding.skip'))
     await waitForText(t('log.emptyTitle'))
-    await visitStop('log-offline')
+    await inspectScreen('log-offline')
     await openTab(t('common.tabs.Discover'))
     await waitForText(t('discover.popular.offlineTitle'))
-    await visitStop('popular-unavailable')
+    await inspectScreen('popular-unavailable')
   }
 }

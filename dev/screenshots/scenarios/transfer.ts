@@ -12,35 +12,35 @@ export const transfer: Scenario = {
   name: 'transfer',
   preparePhone: loadDemoData,
   async runSteps(driver) {
-    const { t, visitStop, tapControl, openTab, waitForText } = driver
+    const { t, inspectScreen, tapControl, openTab, waitForText } = driver
     await openTab(t('common.tabs.Profile'))
     await tapControl(t('profile.export'))
-    await visitStop('export')
+    await inspectScreen('export')
     await driver.goBack()
 
     await tapControl(t('profile.import'))
     await openTab(t('transfer.start.segments.paste'))
-    await visitStop('import-paste')
+    await inspectScreen('import-paste')
     await openTab(t('transfer.start.segments.file'))
     await chooseFile(driver, 'scores.pdf', '%PDF-1.7')
     await waitForText(t('transfer.failures.pdf'))
-    await visitStop('import-refused')
+    await inspectScreen('import-refused')
 
     await chooseFile(driver, 'karaoke.csv', HISTORY_CSV)
     await waitForText(t('transfer.preview.confirm'))
-    await visitStop('import-preview')
+    await inspectScreen('import-preview')
     await openTab(t('transfer.preview.segments.songs', { value: 0 }))
-    await visitStop('import-songs')
+    await inspectScreen('import-songs')
     await openTab(t('transfer.preview.segments.problems', { value: 0 }))
-    await visitStop('import-problems')
+    await inspectScreen('import-problems')
     await tapControl(t('transfer.preview.confirm'))
     await waitForText(t('transfer.result.saved.title'))
-    await visitStop('import-result')
+    await inspectScreen('import-result')
 
     await tapControl(t('transfer.result.importAnother'))
     await chooseFile(driver, 'dates.csv', 'Title,Score,Date\nLemon,88,03/04/2025\nImagine,90,')
     await waitForText(t('transfer.preview.dateOrderRequired'))
-    await visitStop('import-questions')
+    await inspectScreen('import-questions')
   }
 }
 

@@ -8,7 +8,7 @@ export const firstLaunch: Scenario = {
   name: 'first-launch',
   async runSteps(driver) {
     await driver.waitForText(driver.t('range.onboarding.introduction'))
-    await driver.visitStop('onboarding')
+    await driver.inspectScreen('onboarding')
     await visitQuickSetup(driver)
     await visitRecord(driver)
     await visitManualRange(driver)
@@ -16,26 +16,26 @@ export const firstLaunch: Scenario = {
 }
 
 async function visitQuickSetup(driver: Driver): Promise<void> {
-  const { page, t, visitStop, tapControl, closeSheet, goBack } = driver
+  const { page, t, inspectScreen, tapControl, closeSheet, goBack } = driver
   await tapControl(t('range.setup.quick'))
   await tapControl(t('range.quick.done', { ticked: 0 }))
-  await visitStop('quick-setup-too-few')
+  await inspectScreen('quick-setup-too-few')
   for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click()
-  await visitStop('quick-setup')
+  await inspectScreen('quick-setup')
   await tapControl(t('range.quick.done', { ticked: 3 }))
-  await visitStop('quick-setup-result')
+  await inspectScreen('quick-setup-result')
   await closeSheet()
   await goBack()
   await tapControl(t('common.discard.confirm'))
 }
 
 async function visitRecord(driver: Driver): Promise<void> {
-  const { page, t, visitStop, tapControl, waitForText, goBack } = driver
+  const { page, t, inspectScreen, tapControl, waitForText, goBack } = driver
   // An empty grant denies every permission.
   await page.context().grantPermissions([])
   await tapControl(t('range.setup.record'))
   await waitForText(t('record.problems.denied.title'))
-  await visitStop('record-denied')
+  await inspectScreen('record-denied')
 
   const holdNote = await connectOscillator(page)
   await tapControl(t('common.tryAgain'))
@@ -46,18 +46,18 @@ async function visitRecord(driver: Driver): Promise<void> {
   await page.waitForTimeout(BREATH_MS)
   await holdNote(67)
   await page.waitForTimeout(PARTIAL_HOLD_MS)
-  await visitStop('record-holding')
+  await inspectScreen('record-holding')
   await waitForText(t('record.privacy'))
-  await visitStop('record-result')
+  await inspectScreen('record-result')
   await goBack()
   await tapControl(t('common.discard.confirm'))
 }
 
 async function visitManualRange(driver: Driver): Promise<void> {
-  const { page, t, visitStop, tapControl, waitForText } = driver
+  const { page, t, inspectScreen, tapControl, waitForText } = driver
   await tapControl(t('range.setup.manual'))
-  await visitStop('manual-range')
+  await inspectScreen('manual-range')
   await page.getByRole('combobox', { name: t('range.highestNote') }).selectOption('50')
   await waitForText(t('range.problem.tooNarrow'))
-  await visitStop('manual-range-error')
+  await inspectScreen('manual-range-error')
 }

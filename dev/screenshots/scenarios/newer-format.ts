@@ -4,8 +4,8 @@ import type { Scenario } from './driver'
 export const newerFormat: Scenario = {
   name: 'newer-format',
   preparePhone: ({ storage }) => storage.writeValues({ 'format-version': Number.MAX_SAFE_INTEGER }),
-  async runSteps({ t, visitStop, waitForText }) {
+  async runSteps({ t, inspectScreen, waitForText }) {
     await waitForText(t('common.failure.newerFormatTitle'))
-    await visitStop('failure')
+    await inspectScreen('failure')
   }
 }

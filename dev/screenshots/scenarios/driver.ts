@@ -22,8 +22,8 @@ interface DriverOptions {
   page: Page
   api: TemporaryServer
   language: Language
-  /** Called at each screen, sheet or state of the tour. */
-  visitStop(name: string): Promise<void>
+  /** Called at each screen, sheet or state of a scenario. */
+  inspectScreen(name: string): Promise<void>
 }
 
 /** Finds controls by the start of their accessible name, in the open sheet if there is one. */
@@ -46,7 +46,7 @@ export const API_URL_PATTERN = `**${API_PROXY_PATH}/**`
 const SWIPE_DISTANCE = 160
 const COUNT_SUFFIX = / · \d+$/
 
-export function createDriver({ page, api, language, visitStop }: DriverOptions): Driver {
+export function createDriver({ page, api, language, inspectScreen }: DriverOptions): Driver {
   const { t } = createI18n(language)
   // A sheet comes after the app in the document.
   const topLayer = page.locator('#app, [role="dialog"]').last()
@@ -81,7 +81,7 @@ export function createDriver({ page, api, language, visitStop }: DriverOptions):
     page,
     api,
     t,
-    visitStop,
+    inspectScreen,
     tapControl,
     openSongDetail,
     swipeRow,

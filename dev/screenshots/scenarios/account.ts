@@ -18,7 +18,7 @@ export const account: Scenario = {
     await driver.openTab(driver.t('common.tabs.Discover'))
     await driver.openTab(driver.t('discover.segments.popular'))
     await driver.waitForText(driver.t('discover.offline', { date: '' }))
-    await driver.visitStop('popular-offline')
+    await driver.inspectScreen('popular-offline')
   }
 }
 
@@ -36,54 +36,54 @@ async function createAccount({ api }: Driver, email: string): Promise<void> {
 }
 
 async function visitSignIn(driver: Driver, address: string): Promise<void> {
-  const { t, api, visitStop, tapControl, fillField, waitForText } = driver
+  const { t, api, inspectScreen, tapControl, fillField, waitForText } = driver
   await driver.openTab(t('common.tabs.Discover'))
   await waitForText(t('discover.popular.period', { month: '' }))
-  await visitStop('popular')
+  await inspectScreen('popular')
   await driver.openTab(t('discover.segments.ai'))
   await tapControl(t('discover.ai.signIn'))
   await fillField(t('account.signIn.email.label'), address)
-  await visitStop('sign-in')
+  await inspectScreen('sign-in')
   await tapControl(t('account.signIn.sendCode'))
   await fillField(t('account.code.label'), '123')
   await tapControl(t('account.signIn.title'))
-  await visitStop('sign-in-code')
+  await inspectScreen('sign-in-code')
   await fillField(t('account.code.label'), api.services.outbox.getLatestCode(address))
   await waitForText(t('account.range.title'))
-  await visitStop('sign-in-range-sheet')
+  await inspectScreen('sign-in-range-sheet')
   await tapControl(t('account.range.keepPhone'))
 }
 
 async function visitDiscover(driver: Driver): Promise<void> {
-  const { t, visitStop, tapControl } = driver
+  const { t, inspectScreen, tapControl } = driver
   await tapControl(t('discover.ai.getPicks'))
-  await visitStop('ai-consent-sheet')
+  await inspectScreen('ai-consent-sheet')
   await tapControl(t('discover.ai.consent.agree'))
   await driver.waitForText(t('discover.addToMyList'))
-  await visitStop('ai-picks')
+  await inspectScreen('ai-picks')
   await driver.openTab(t('discover.segments.fits'))
-  await visitStop('fits-you')
+  await inspectScreen('fits-you')
   await tapControl(t('discover.fits.artist'))
-  await visitStop('artist-sheet')
+  await inspectScreen('artist-sheet')
   await driver.closeSheet()
 }
 
 async function visitProfile(driver: Driver, address: string): Promise<void> {
-  const { t, visitStop, tapControl, waitForText, closeSheet, goBack } = driver
+  const { t, inspectScreen, tapControl, waitForText, closeSheet, goBack } = driver
   await driver.openTab(t('common.tabs.Profile'))
   await waitForText(t('account.summary.synced'))
-  await visitStop('profile')
+  await inspectScreen('profile')
 
   await driver.goOffline()
   await tapControl(address)
   await tapControl(t('account.sync.now'))
   await waitForText(t('account.sync.failures.offline'))
-  await visitStop('account-offline')
+  await inspectScreen('account-offline')
   await goBack()
   await tapControl(t('account.deletion.account.label'))
-  await visitStop('delete-account-sheet')
+  await inspectScreen('delete-account-sheet')
   await closeSheet()
   await tapControl(t('profile.diagnostics.title'))
-  await visitStop('diagnostics')
+  await inspectScreen('diagnostics')
   await goBack()
 }

@@ -64,48 +64,48 @@ function listSongPlans(song: typeof ENGLISH_SONG, songRef: SongRef): WritePlan[]
 }
 
 async function visitLists(driver: Driver): Promise<void> {
-  const { t, visitStop, tapControl, openTab, goBack } = driver
+  const { t, inspectScreen, tapControl, openTab, goBack } = driver
   await openTab(t('common.tabs.History'))
-  await visitStop('long-history')
+  await inspectScreen('long-history')
   await driver.swipeRow(ENGLISH_SONG.title)
-  await visitStop('history-swipe')
+  await inspectScreen('history-swipe')
   await tapControl(t('common.edit'))
-  await visitStop('long-edit-performance')
+  await inspectScreen('long-edit-performance')
   await tapControl(t('log.form.memo'), 'textbox')
-  await visitStop('long-edit-performance-end')
+  await inspectScreen('long-edit-performance-end')
   await goBack()
   await openTab(t('history.segments.signature'))
-  await visitStop('long-signature-songs')
+  await inspectScreen('long-signature-songs')
   await tapControl(t('history.moods.title'))
-  await visitStop('long-mood-lists')
+  await inspectScreen('long-mood-lists')
   await goBack()
 
   await openTab(t('common.tabs.MyList'))
-  await visitStop('long-my-list')
+  await inspectScreen('long-my-list')
   await openTab(t('lists.segments.setlist', { total: 0 }))
   await tapControl(t('lists.pick.title'))
   await driver.waitForText(t('lists.pick.another'))
-  await visitStop('long-auto-pick')
+  await inspectScreen('long-auto-pick')
   await driver.closeSheet()
 }
 
 async function visitCustomSong(driver: Driver): Promise<void> {
-  const { t, visitStop, tapControl, fillField, waitForText } = driver
+  const { t, inspectScreen, tapControl, fillField, waitForText } = driver
   await driver.openTab(t('common.tabs.Log'))
   await fillField(t('common.search.placeholder'), 'Qzx Qzx', 'searchbox')
   await waitForText(t('common.search.noResults'))
-  await visitStop('log-no-results')
+  await inspectScreen('log-no-results')
   await tapControl(t('common.search.addCustomSong'))
-  await visitStop('add-custom-song')
+  await inspectScreen('add-custom-song')
   await driver.goBack()
 
   await fillField(t('common.search.placeholder'), '', 'searchbox')
   await driver.openSongDetail(JAPANESE_SONG.title)
-  await visitStop('long-song-detail')
+  await inspectScreen('long-song-detail')
   await tapControl(t('song.custom.editTitle'))
-  await visitStop('edit-custom-song')
+  await inspectScreen('edit-custom-song')
   await driver.goBack()
   await tapControl(t('song.link.title'))
   await fillField(t('common.search.placeholder'), 'love', 'searchbox')
-  await visitStop('link-custom-song')
+  await inspectScreen('link-custom-song')
 }
