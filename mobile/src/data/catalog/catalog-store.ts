@@ -7,6 +7,8 @@ import { shareInFlight } from '../share-in-flight'
 import type { LocalStorage } from '../storage/local-storage'
 import { readCachedCatalog, updateCachedCatalog, type CachedCatalog } from './catalog-cache'
 
+const compiledResponseSchema = z.compile(catalogResponseSchema)
+
 export interface CatalogState extends CachedCatalog {
   isRefreshing: boolean
   hasRefreshFailed: boolean
@@ -36,7 +38,7 @@ export async function openCatalogStore(
       const query = { updatedAfter: state.getState().cursor }
       const response = await api.fetchJson(
         { method: 'GET', path: '/catalog', query },
-        z.compile(catalogResponseSchema)
+        compiledResponseSchema
       )
       if (response.songs.length === 0) return
       state.setState(await updateCachedCatalog(storage, state.getState(), response))
