@@ -1,8 +1,8 @@
 import type { SongRef } from '@keyhako/core'
-import Plus from 'lucide-react-native/icons/plus'
 import { useDeferredValue, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ScreenProps } from '../app/routes'
+import { AddCustomSongButton } from '../common/AddCustomSongButton'
 import { CatalogBanner } from '../common/CatalogBanner'
 import { SongSearchResults } from '../common/SongSearchResults'
 import { Button } from '../ui/Button'
@@ -33,16 +33,7 @@ export function AddToMyListScreen({ navigation }: ScreenProps<'AddToMyList'>): R
           <CatalogBanner />
         </>
       }
-      footer={
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('common.search.addCustomSong')}
-          onPress={() =>
-            navigation.navigate('AddCustomSong', { title: query, destination: 'myList' })
-          }
-        />
-      }
+      footer={<AddCustomSongButton title={query} destination="myList" />}
     >
       {query === '' ? (
         <SungSongs />

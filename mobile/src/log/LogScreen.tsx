@@ -1,12 +1,11 @@
 import type { SongKey, SongRef } from '@keyhako/core'
-import Plus from 'lucide-react-native/icons/plus'
 import { useCallback, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TabProps } from '../app/routes'
+import { AddCustomSongButton } from '../common/AddCustomSongButton'
 import { CatalogBanner } from '../common/CatalogBanner'
 import { KeyedSongRow } from '../common/KeyedSongRow'
 import { SongSearchResults } from '../common/SongSearchResults'
-import { Button } from '../ui/Button'
 import { Screen } from '../ui/Screen'
 import { SearchField } from '../ui/SearchField'
 import { TabHeader } from '../ui/TabHeader'
@@ -44,14 +43,7 @@ export function LogScreen({ navigation }: TabProps<'Log'>): ReactElement {
           <CatalogBanner />
         </>
       }
-      footer={
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('common.search.addCustomSong')}
-          onPress={() => navigation.navigate('AddCustomSong', { title: query, destination: 'log' })}
-        />
-      }
+      footer={<AddCustomSongButton title={query} destination="log" />}
     >
       {query === '' ? (
         <RecentSongs onSelectSong={openLogForm} />
