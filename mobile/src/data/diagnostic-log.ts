@@ -20,7 +20,7 @@ export type DiagnosticEntry = z.infer<typeof entrySchema>
 export interface DiagnosticLog {
   /** Newest first. */
   state: StoreApi<{ entries: DiagnosticEntry[] }>
-  logInfo(event: string, detail?: string): void
+  logInfo(event: string): void
   logError(event: string, error: unknown): void
 }
 
@@ -49,7 +49,7 @@ export async function openDiagnosticLog(
 
   return {
     state,
-    logInfo: (event, detail = '') => appendEntry('info', event, detail),
+    logInfo: (event) => appendEntry('info', event, ''),
     logError: (event, error) => appendEntry('error', event, String(error))
   }
 }

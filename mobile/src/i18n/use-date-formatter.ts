@@ -7,6 +7,7 @@ import { parseISO } from 'date-fns/parseISO'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { common } from './en/common'
+import { useLanguage } from './use-language'
 
 type DateStyle = keyof typeof common.dateFormats
 
@@ -22,8 +23,8 @@ export interface DateFormatter {
 }
 
 export function useDateFormatter(): DateFormatter {
-  const { t, i18n } = useTranslation()
-  const locale = i18n.language === 'ja' ? ja : enUS
+  const { t } = useTranslation()
+  const locale = useLanguage() === 'ja' ? ja : enUS
   return useMemo(() => {
     const formatDate: DateFormatter['formatDate'] = (date, style) =>
       format(parseDate(date), t(`common.dateFormats.${style}`), { locale })

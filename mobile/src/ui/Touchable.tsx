@@ -19,7 +19,6 @@ export const SwipeRowContext = createContext<SwipeRowContextValue | null>(null)
 
 interface TouchableProps extends AccessibilityProps {
   onPress(): void
-  onLongPress?(): void
   disabled?: boolean
   style?: StyleProp<ViewStyle>
   children: ReactNode
