@@ -1,6 +1,7 @@
 import { planSavePerformance, planSaveRange } from '@keyhako/core'
 import { createMemoryServices } from '../../dev/memory-services'
 import { openAppData } from '../../mobile/src/data/app-data'
+import { DEFAULT_PERFORMANCE_FIELDS } from './performances'
 import { readStarterCatalog } from './starter-catalog'
 
 const starterSongs = readStarterCatalog()
@@ -26,12 +27,7 @@ export function saveRange(phone, range) {
 export async function savePerformance(phone, fields) {
   const input = {
     id: phone.services.createId(),
-    keyShift: 0,
-    octaveShift: 0,
-    score: null,
-    rating: 3,
-    memo: null,
-    machine: null,
+    ...DEFAULT_PERFORMANCE_FIELDS,
     tagNames: [],
     sungAt: new Date(phone.services.clock.getNow().getTime()).toISOString(),
     ...fields

@@ -1,4 +1,5 @@
 import { Library, changesSchema } from '@keyhako/core'
+import { DEFAULT_PERFORMANCE_FIELDS } from '../../shared/performances'
 
 const SONG_REF = { kind: 'catalog', id: 'synthetic-song' }
 const PLANNED_SONG = { songRef: SONG_REF, plannedKey: null, plannedOctave: null, position: 1 }
@@ -11,12 +12,7 @@ const createdAt = createTimestamp(0)
 const DEFAULT_FIELDS = {
   performances: {
     songRef: SONG_REF,
-    keyShift: 0,
-    octaveShift: 0,
-    score: null,
-    rating: 3,
-    memo: null,
-    machine: null,
+    ...DEFAULT_PERFORMANCE_FIELDS,
     tagIds: [],
     sungAt: createdAt
   },
